@@ -1,0 +1,60 @@
+import type { Appearance } from './portraits';
+
+export const APPEARANCES = {
+  anna: {
+    background: '#cfe0f7',
+    skin: '#f1c9a5',
+    hair: '#6b3e1d',
+    shirt: '#5b8cd1',
+    hasLongHair: true,
+  },
+  david: { background: '#d5efe0', skin: '#d9a47a', hair: '#2b2b2b', shirt: '#3f8f6b' },
+  priya: {
+    background: '#fadde1',
+    skin: '#b9794f',
+    hair: '#1a1418',
+    shirt: '#c4566c',
+    hasLongHair: true,
+  },
+  okafor: { background: '#bfe3ea', skin: '#7a4a2e', hair: '#151515', shirt: '#f4f4f4' },
+  tom: { background: '#fde8cf', skin: '#f0c4a0', hair: '#c98a35', shirt: '#d17f38' },
+  margaret: {
+    background: '#e4dcf7',
+    skin: '#f3d2b8',
+    hair: '#c9c9c9',
+    shirt: '#7d62b8',
+    hasLongHair: true,
+    hasGlasses: true,
+  },
+  luis: { background: '#f6efc4', skin: '#c98f62', hair: '#3a2a20', shirt: '#38648f' },
+  mei: {
+    background: '#f9d9c8',
+    skin: '#efc9a0',
+    hair: '#181818',
+    shirt: '#2f8f94',
+    hasLongHair: true,
+  },
+  george: {
+    background: '#dde5ee',
+    skin: '#edbf9f',
+    hair: '#a8a8a8',
+    shirt: '#6b7a3a',
+    hasGlasses: true,
+  },
+  rosa: {
+    background: '#e3f0c9',
+    skin: '#d7a076',
+    hair: '#8c3b22',
+    shirt: '#3b7fa8',
+    hasLongHair: true,
+  },
+  samuel: { background: '#f7e0b8', skin: '#8d5a3a', hair: '#1d1a18', shirt: '#b5484d' },
+  edith: {
+    background: '#f3e3d3',
+    skin: '#f2cfb4',
+    hair: '#f7f7f7',
+    shirt: '#b0567f',
+    hasLongHair: true,
+    hasGlasses: true,
+  },
+} satisfies Record<string, Appearance>;

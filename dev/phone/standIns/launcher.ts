@@ -1,0 +1,89 @@
+import type { LaunchableApp, LauncherRole } from '../../../src/device/LauncherRole';
+import { drawAppIcon } from '../../artwork/appIcons';
+import type { PhoneConfig } from '../PhoneConfig';
+import type { AppProcess } from '../system/appProcess';
+import type { PhoneSystem } from '../system/PhoneSystem';
+
+export function getMainActivityName(packageName: string): string {
+  return `${packageName}.MainActivity`;
+}
+
+export function listLaunchableApps({ apps, unavailablePackages }: PhoneConfig): LaunchableApp[] {
+  return apps
+    .filter(app => !unavailablePackages.includes(app.packageName))
+    .map(app => ({
+      activityName: getMainActivityName(app.packageName),
+      iconUri: drawAppIcon(app.label),
+      ...app,
+    }));
+}
+
+export function createLauncherRole(system: PhoneSystem, process: AppProcess): LauncherRole {
+  const { state, surfaces, appendLog } = system;
+
+  async function openSystemApp(kind: 'homeChooser' | 'standardHome'): Promise<boolean> {
+    if (state.getState().missingSystemApps.includes(kind)) {
+      return false;
+    }
+    appendLog({ kind: 'launch', to: kind, outcome: 'opened' });
+    surfaces.showSurface({ kind });
+    return true;
+  }
+
+  return {
+    isDefaultHome: async () => state.getState().isDefaultHome,
+    async requestDefaultHome() {
+      if (!state.getState().isDefaultHome) {
+        await surfaces.showPrompt({ kind: 'homeRole' }, isAccepted =>
+          state.setState({ isDefaultHome: isAccepted === true }),
+        );
+      }
+      return state.getState().isDefaultHome;
+    },
+    openHomeChooser: () => openSystemApp('homeChooser'),
+    openStandardHome: () => openSystemApp('standardHome'),
+    async requestReturnShortcut(label) {
+      const { isDefaultHome, canPinShortcuts } = state.getState();
+      if (isDefaultHome || !canPinShortcuts) {
+        return false;
+      }
+      // Android reports that the request was made, and does not wait for the answer.
+      surfaces.showPrompt({ kind: 'pinShortcut', label }, isAccepted => {
+        if (isAccepted) {
+          state.setState({ pinnedShortcutLabel: label });
+        }
+      });
+      return true;
+    },
+    async listApps() {
+      if (state.getState().isAppScanFailing) {
+        throw new Error('listApps failed because isAppScanFailing is set');
+      }
+      return listLaunchableApps(state.getState());
+    },
+    async getPackageState(packageName) {
+      const { apps, unavailablePackages } = state.getState();
+      if (!apps.some(app => app.packageName === packageName)) {
+        return 'uninstalled';
+      }
+      return unavailablePackages.includes(packageName) ? 'unavailable' : 'available';
+    },
+    async launchApp(packageName, requestedActivityName) {
+      const activities = listLaunchableApps(state.getState()).filter(
+        app => app.packageName === packageName,
+      );
+      const activity =
+        activities.find(app => app.activityName === requestedActivityName) ?? activities[0];
+      if (activity === undefined) {
+        appendLog({ kind: 'launch', to: packageName, outcome: 'failed' });
+        return false;
+      }
+      const { activityName, label } = activity;
+      appendLog({ kind: 'launch', to: packageName, body: activityName, outcome: 'opened' });
+      surfaces.showSurface({ kind: 'app', packageName, activityName, label });
+      return true;
+    },
+    onAppsChange: process.appsChange.subscribe,
+    onHomeIntent: process.homeIntent.subscribe,
+  };
+}

@@ -1,0 +1,48 @@
+import type { WakeReason } from '../../../src/device/BackgroundRunner';
+import type { Unsubscribe } from '../../../src/device/Unsubscribe';
+import type { Kernel } from './kernel';
+import type { ProcessManager } from './processManager';
+
+export interface AlarmManager {
+  setAlarm(alarmTime: number | null): void;
+  /** Call it after a change to the wall clock or to the alarm's configuration. */
+  rescheduleAlarm(): void;
+  /** Wakes the app only if it has stored an alarm. */
+  sendBroadcast(reason: WakeReason): void;
+}
+
+export function createAlarmManager(
+  { state, scheduler, getWallTime }: Kernel,
+  processes: ProcessManager,
+): AlarmManager {
+  let cancelTimer: Unsubscribe | undefined;
+
+  function sendBroadcast(reason: WakeReason): void {
+    if (state.getState().hasStoredAlarm) {
+      processes.runHeadlessTask(process => process.wake.emit(reason));
+    }
+  }
+
+  function fireAlarm(): void {
+    state.setState({ alarmTime: null });
+    sendBroadcast('alarm');
+  }
+
+  function rescheduleAlarm(): void {
+    cancelTimer?.();
+    const { alarmTime, alarmDelayMs, isBackgroundRestricted } = state.getState();
+    if (alarmTime !== null && !isBackgroundRestricted) {
+      cancelTimer = scheduler.schedule(alarmTime + alarmDelayMs - getWallTime(), fireAlarm);
+    }
+  }
+
+  rescheduleAlarm();
+  return {
+    setAlarm(alarmTime) {
+      state.setState({ alarmTime, hasStoredAlarm: alarmTime !== null });
+      rescheduleAlarm();
+    },
+    rescheduleAlarm,
+    sendBroadcast,
+  };
+}
