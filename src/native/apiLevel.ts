@@ -1,0 +1,5 @@
+import { Platform } from 'react-native';
+
+export function getApiLevel(): number {
+  return Number(Platform.Version);
+}

@@ -1,0 +1,8 @@
+import { TurboModuleRegistry, type TurboModule } from 'react-native';
+
+export interface Spec extends TurboModule {
+  setKeepAwake(isEnabled: boolean): void;
+  setLightSystemBars(isLight: boolean): void;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>('PorchlightWindow');
