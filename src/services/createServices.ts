@@ -1,12 +1,20 @@
 import type { Device } from '../device/Device';
 import { openDataStore } from '../storage/store';
 import { createAlarmScheduler } from './alarmScheduler';
+import { createAppCatalog } from './apps/appCatalog';
 import { createDeviceStatusMonitor } from './deviceStatusMonitor';
 import { createLocalization } from './localization';
+import { startLockScreenSync } from './medical/lockScreenSync';
+import type { MessagingContext } from './MessagingContext';
 import { startPhotoCleanup } from './photoCleanup';
+import { createPinService } from './pin/pinService';
+import { createSetupSession } from './pin/setupSession';
+import { createPressDebouncer } from './pressDebouncer';
 import type { ServiceContext } from './ServiceContext';
+import { createSharingService } from './sharing/sharingService';
 import { createIncomingSmsRouter } from './sms/incomingSmsRouter';
 import { createSmsDispatcher } from './sms/smsDispatcher';
+import { createSosService } from './sos/sosService';
 
 export type Services = Awaited<ReturnType<typeof createServices>>;
 
@@ -22,12 +30,29 @@ export async function createServices(device: Device) {
   const localization = createLocalization(device, store, deviceStatus);
   const context: ServiceContext = { device, store, deviceStatus, ...localization };
 
-  const alarmScheduler = createAlarmScheduler(context);
-  const incomingSmsRouter = createIncomingSmsRouter(context);
-  const smsDispatcher = createSmsDispatcher(context);
+  const messagingContext: MessagingContext = {
+    ...context,
+    alarmScheduler: createAlarmScheduler(context),
+    incomingSmsRouter: createIncomingSmsRouter(context),
+    smsDispatcher: createSmsDispatcher(context),
+  };
+  const sos = createSosService(messagingContext);
+  const sharing = createSharingService(messagingContext);
+  messagingContext.alarmScheduler.start();
+  messagingContext.incomingSmsRouter.start();
 
-  alarmScheduler.start();
-  incomingSmsRouter.start();
+  startLockScreenSync(context);
   startPhotoCleanup(context);
-  return { ...context, smsDispatcher };
+  device.window.onForegroundChange(store.synchronize);
+
+  const setupSession = createSetupSession(device);
+  return {
+    ...context,
+    sos,
+    sharing,
+    setupSession,
+    pin: createPinService(context, setupSession),
+    appCatalog: createAppCatalog(context),
+    pressDebouncer: createPressDebouncer(device.clock),
+  };
 }

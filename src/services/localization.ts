@@ -1,13 +1,14 @@
 import type { i18n as I18n } from 'i18next';
-import { LANGUAGES, type Language } from '../constants/languages';
+import type { Language } from '../constants/languages';
 import type { Device } from '../device/Device';
 import { createI18n } from '../i18n/createI18n';
+import { resolveLanguage, resolveLocale } from '../i18n/locale';
 import type { DataStore } from '../storage/store';
 import type { DeviceStatusMonitor } from './deviceStatusMonitor';
 
 export interface Localization {
   i18n: I18n;
-  /** The BCP 47 tag for dates and speech: the phone's, if it is in the app's language. */
+  /** The BCP 47 tag for dates and speech. */
   getLocale(): string;
   /** The region for national phone numbers. */
   getRegion(): string | null;
@@ -18,13 +19,8 @@ export function createLocalization(
   store: DataStore,
   deviceStatus: DeviceStatusMonitor,
 ): Localization {
-  function getPhoneLanguage(): Language | undefined {
-    const [languageSubtag] = deviceStatus.getState().locale.split('-');
-    return LANGUAGES.find(language => language === languageSubtag);
-  }
-
   function getLanguage(): Language {
-    return store.getData().settings.language ?? getPhoneLanguage() ?? 'en';
+    return resolveLanguage(store.getData().settings.language, deviceStatus.getState().locale);
   }
 
   const i18n = createI18n(getLanguage());
@@ -47,7 +43,7 @@ export function createLocalization(
   return {
     i18n,
     getLocale: () =>
-      getLanguage() === getPhoneLanguage() ? deviceStatus.getState().locale : getLanguage(),
+      resolveLocale(store.getData().settings.language, deviceStatus.getState().locale),
     getRegion: () => store.getData().settings.regionOverride ?? deviceStatus.getState().region,
   };
 }

@@ -16,6 +16,7 @@ export type PhoneNumberError =
   | 'missing_country_code'
   | 'too_short'
   | 'too_long'
+  | 'not_textable'
   | 'invalid';
 
 export type PhoneNumberResult =
@@ -86,6 +87,14 @@ export function normalizePhoneNumber(input: string, region: string | null): Phon
   return parsed?.isValid()
     ? { isValid: true, phone: parsed.number }
     : { isValid: false, error: diagnoseNumber(digits, defaultCountry) };
+}
+
+/** Like `normalizePhoneNumber`, but rejects short numbers. */
+export function normalizeTextableNumber(input: string, region: string | null): PhoneNumberResult {
+  const result = normalizePhoneNumber(input, region);
+  return result.isValid && isShortNumber(result.phone)
+    ? { isValid: false, error: 'not_textable' }
+    : result;
 }
 
 /** Formats a stored number for display: in national form if it belongs to `region`. */

@@ -1,0 +1,97 @@
+import { memo, useContext } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { ColorName } from '../constants/palettes';
+import { RADII, SPACING } from '../constants/theme';
+import { TARGET_SIZES } from '../constants/touch';
+import type { TextVariant } from '../constants/typography';
+import { useTheme } from '../hooks/useTheme';
+import { AppText } from './AppText';
+import { IsInButtonRowContext } from './ButtonRow';
+import { Icon, type IconName } from './Icon';
+import { PressTarget, type PressTargetProps } from './PressTarget';
+
+type ButtonColors = Record<'background' | 'border' | 'text', ColorName>;
+
+const VARIANT_COLORS = {
+  plain: { background: 'control', border: 'controlBorder', text: 'text' },
+  primary: { background: 'accent', border: 'accentText', text: 'onAccent' },
+  outlined: { background: 'control', border: 'accentText', text: 'text' },
+  danger: { background: 'control', border: 'errorText', text: 'errorText' },
+  sos: { background: 'sos', border: 'sosBorder', text: 'onSos' },
+} satisfies Record<string, ButtonColors>;
+
+const TEXT_VARIANTS: Record<keyof typeof TARGET_SIZES, TextVariant> = {
+  minimum: 'body',
+  regular: 'button',
+  large: 'title',
+};
+
+interface BigButtonProps extends Pick<
+  PressTargetProps,
+  'label' | 'onPress' | 'isDisabled' | 'isSecret' | 'repeatGroup'
+> {
+  /** Replaces `label` as the accessible name where several buttons share one label. */
+  accessibilityLabel?: string;
+  icon?: IconName;
+  variant?: keyof typeof VARIANT_COLORS;
+  size?: keyof typeof TARGET_SIZES;
+  style?: StyleProp<ViewStyle>;
+}
+
+export const BigButton = memo(function BigButtonView({
+  label,
+  accessibilityLabel = label,
+  icon,
+  variant = 'plain',
+  size = 'regular',
+  style,
+  ...pressProps
+}: BigButtonProps) {
+  const { colors, sizeScale } = useTheme();
+  const isInRow = useContext(IsInButtonRowContext);
+  const { background, border, text } = VARIANT_COLORS[variant];
+  return (
+    <PressTarget
+      {...pressProps}
+      label={accessibilityLabel}
+      style={[
+        styles.button,
+        isInRow && styles.rowItem,
+        variant !== 'plain' && styles.emphasized,
+        {
+          minHeight: TARGET_SIZES[size] * sizeScale,
+          backgroundColor: colors[background],
+          borderColor: colors[border],
+        },
+        style,
+      ]}
+    >
+      {icon && <Icon name={icon} size={30} color={text} />}
+      <AppText
+        variant={TEXT_VARIANTS[size]}
+        color={text}
+        align="center"
+        isBold
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </PressTarget>
+  );
+});
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.gap,
+    paddingHorizontal: SPACING.gap,
+    paddingVertical: SPACING.tiny,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+  },
+  rowItem: { flex: 1 },
+  emphasized: { borderWidth: 2 },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,32 @@
+import { createContext, useContext, useRef, type Ref } from 'react';
+import { View, type GestureResponderEvent, type ViewProps } from 'react-native';
+import { SCROLL_THRESHOLD_DP } from '../constants/touch';
+
+export const IsScrollableContext = createContext(false);
+
+/**
+ * Wraps controls inside a scroll view. A pressed control blocks native scrolling, whose 8 dp
+ * threshold a tremor exceeds. Taking the responder at `SCROLL_THRESHOLD_DP` lifts that block.
+ */
+export function ScrollGestureArea(props: ViewProps & { ref?: Ref<View> }) {
+  const isScrollable = useContext(IsScrollableContext);
+  const startYRef = useRef(0);
+
+  function recordTouchStart({ nativeEvent }: GestureResponderEvent): boolean {
+    startYRef.current = nativeEvent.pageY;
+    return false;
+  }
+
+  function isScrollGesture({ nativeEvent }: GestureResponderEvent): boolean {
+    return isScrollable && Math.abs(nativeEvent.pageY - startYRef.current) > SCROLL_THRESHOLD_DP;
+  }
+
+  return (
+    <View
+      {...props}
+      collapsable={false}
+      onStartShouldSetResponderCapture={recordTouchStart}
+      onMoveShouldSetResponderCapture={isScrollGesture}
+    />
+  );
+}

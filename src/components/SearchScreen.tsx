@@ -1,0 +1,81 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
+import { createSearchFilter } from '../utils/search';
+import { EmptyState } from './EmptyState';
+import { PagedList, type PagedListProps } from './PagedList';
+import { PinnedArea } from './PinnedArea';
+import { ScreenFrame, type ScreenControlProps } from './ScreenFrame';
+import { ScreenTitle } from './ScreenTitle';
+import { TextBox } from './TextBox';
+
+interface SearchScreenProps<Item>
+  extends
+    ScreenControlProps,
+    Pick<PagedListProps<Item>, 'items' | 'getKey' | 'renderItem' | 'minRowHeight'> {
+  title: string;
+  /** Must be a stable function. */
+  getSearchText(item: Item): string;
+  /** Shown while `items` is empty: loading, failed, or nothing to list. */
+  emptyState?: ReactElement;
+}
+
+/** A long list under a search box that ignores case and accents. */
+export function SearchScreen<Item>({
+  title,
+  items,
+  getSearchText,
+  getKey,
+  renderItem,
+  minRowHeight,
+  emptyState,
+  ...controlProps
+}: SearchScreenProps<Item>) {
+  const { t } = useTranslation();
+  const isKeyboardOpen = useKeyboardHeight() > 0;
+  const [query, setQuery] = useState('');
+  const filterItems = useMemo(
+    () => createSearchFilter(items, getSearchText),
+    [items, getSearchText],
+  );
+  const matchingItems = useMemo(() => filterItems(query), [filterItems, query]);
+
+  const noMatchState = (
+    <EmptyState
+      icon="magnify-close"
+      title={t('common.nothingFound')}
+      message={t('common.nothingFoundHint')}
+    />
+  );
+  return (
+    <ScreenFrame {...controlProps}>
+      <PinnedArea>
+        <View style={isKeyboardOpen && styles.hidden}>
+          <ScreenTitle title={title} />
+        </View>
+        <TextBox
+          label={t('common.search')}
+          placeholder={t('common.search')}
+          icon="magnify"
+          value={query}
+          onChangeText={setQuery}
+          autoCorrect={false}
+          autoCapitalize="none"
+        />
+      </PinnedArea>
+      <PagedList
+        items={matchingItems}
+        getKey={getKey}
+        renderItem={renderItem}
+        minRowHeight={minRowHeight}
+        emptyState={items.length === 0 ? emptyState : noMatchState}
+        scrollResetKey={query}
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+});

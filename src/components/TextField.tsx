@@ -1,0 +1,56 @@
+import { useContext, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../constants/theme';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
+import { useTheme } from '../hooks/useTheme';
+import { ErrorText } from './ErrorText';
+import { FieldLabel } from './FieldLabel';
+import { ScrollToViewContext } from './ScrollArea';
+import { TextBox, type TextBoxProps } from './TextBox';
+
+/** With fewer lines of text than this above the keyboard, the label scrolls out of view. */
+const MIN_LINE_COUNT_FOR_LABEL = 12;
+
+export interface TextFieldProps extends Omit<TextBoxProps, 'hasError' | 'onFocus' | 'onBlur'> {
+  hint?: string;
+  error?: string | null;
+}
+
+/** A labelled input that scrolls into view for the keyboard, and when it gets an error. */
+export function TextField({ hint, error, ...textBoxProps }: TextFieldProps) {
+  const scrollToView = useContext(ScrollToViewContext);
+  const keyboardHeight = useKeyboardHeight();
+  const { viewport, fontSizes } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useRef<View>(null);
+  const inputRef = useRef<View>(null);
+
+  const isTyping = isFocused && keyboardHeight > 0;
+  const hasRoomForLabel =
+    viewport.height - keyboardHeight >= MIN_LINE_COUNT_FOR_LABEL * fontSizes.body;
+  useEffect(() => {
+    const view = hasRoomForLabel ? fieldRef.current : inputRef.current;
+    if (view !== null && (isTyping || error)) {
+      scrollToView?.(view);
+    }
+  }, [isTyping, error, hasRoomForLabel, scrollToView]);
+
+  return (
+    <View ref={fieldRef} collapsable={false} style={styles.field}>
+      <FieldLabel label={textBoxProps.label} hint={hint} />
+      <View ref={inputRef} collapsable={false}>
+        <TextBox
+          {...textBoxProps}
+          hasError={Boolean(error)}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+        />
+      </View>
+      {error ? <ErrorText>{error}</ErrorText> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.tiny },
+});

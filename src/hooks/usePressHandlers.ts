@@ -1,0 +1,55 @@
+import { useRef, useState } from 'react';
+import type { GestureResponderEvent } from 'react-native';
+import { PRESS_SLIDE_TOLERANCE_DP } from '../constants/touch';
+import { getDistance, type Point } from '../services/pressDebouncer';
+import { useServices } from './useServices';
+
+function getTouchPoint({ nativeEvent }: GestureResponderEvent): Point {
+  return { x: nativeEvent.pageX, y: nativeEvent.pageY };
+}
+
+/**
+ * Returns `View` handlers for a tremor-tolerant press. `Pressable` measures a slide from the
+ * control's edge and cannot veto a press by its start time, so this uses the responder system.
+ */
+export function usePressHandlers(onPress: () => void, repeatGroup?: string) {
+  const { pressDebouncer } = useServices();
+  const [isPressed, setIsPressed] = useState(false);
+  /** `null` while no touch is down, or the touch is a bounce. */
+  const startPointRef = useRef<Point | null>(null);
+
+  function cancelPress(): void {
+    startPointRef.current = null;
+    setIsPressed(false);
+  }
+
+  const handlers = {
+    onStartShouldSetResponder: () => true,
+    onResponderGrant(event: GestureResponderEvent) {
+      const point = getTouchPoint(event);
+      if (!pressDebouncer.isBounce({ point, repeatGroup })) {
+        startPointRef.current = point;
+        setIsPressed(true);
+      }
+      // `true` stops a native ScrollView from taking the touch. See `ScrollGestureArea`.
+      return true;
+    },
+    onResponderRelease(event: GestureResponderEvent) {
+      const startPoint = startPointRef.current;
+      const point = getTouchPoint(event);
+      cancelPress();
+      pressDebouncer.recordRelease({ point, repeatGroup });
+      if (startPoint !== null && getDistance(startPoint, point) <= PRESS_SLIDE_TOLERANCE_DP) {
+        onPress();
+      }
+    },
+    onResponderTerminate: cancelPress,
+    /** TalkBack, switch access and keyboards send a click with no `pointerType`. */
+    onClick({ nativeEvent }: { nativeEvent?: { pointerType?: string } }) {
+      if (!nativeEvent?.pointerType) {
+        onPress();
+      }
+    },
+  };
+  return { isPressed, handlers };
+}

@@ -1,0 +1,5 @@
+import type { ServiceContext } from '../ServiceContext';
+
+export function createAppCatalog(_context: ServiceContext) {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { ServiceContext } from '../ServiceContext';
+
+export function startLockScreenSync(_context: ServiceContext) {}

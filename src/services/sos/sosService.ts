@@ -1,0 +1,5 @@
+import type { MessagingContext } from '../MessagingContext';
+
+export function createSosService(_context: MessagingContext) {
+  return {};
+}
