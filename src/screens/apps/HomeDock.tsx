@@ -1,0 +1,3 @@
+export function HomeDock() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export type AppRouteParams = { MoreApps: undefined; AppsEditor: undefined; SwitchHome: undefined };
+
+export const appRoutes = {};

@@ -1,0 +1,3 @@
+export type FirstRunRouteParams = { FirstRun: undefined };
+
+export const firstRunRoutes = {};

@@ -1,0 +1,3 @@
+export type LocationRouteParams = { SendLocation: undefined; LocationSettings: undefined };
+
+export const locationRoutes = {};

@@ -1,0 +1,3 @@
+export type MedicalRouteParams = { MedicalId: undefined; MedicalEditor: undefined };
+
+export const medicalRoutes = {};

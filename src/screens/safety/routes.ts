@@ -1,0 +1,3 @@
+export type SafetyRouteParams = { SafetyCheck: undefined };
+
+export const safetyRoutes = {};

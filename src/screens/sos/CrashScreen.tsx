@@ -1,0 +1,3 @@
+export function CrashScreen(_props: { onRestart(): void }) {
+  return null;
+}

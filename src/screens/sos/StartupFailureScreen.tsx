@@ -1,0 +1,5 @@
+import type { Device } from '../../device/Device';
+
+export function StartupFailureScreen(_props: { device: Device }) {
+  return null;
+}

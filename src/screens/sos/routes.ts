@@ -1,0 +1,3 @@
+export type SosRouteParams = { SosStatus: undefined; SosSettings: undefined };
+
+export const sosRoutes = {};
