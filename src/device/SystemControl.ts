@@ -22,6 +22,8 @@ export interface SystemControl {
   onStatusChange(handler: () => void): Unsubscribe;
   /** Resolves `true` when our activity resumes, or `false` immediately if `page` does not exist. */
   openSettings(page: SystemSettingsPage): Promise<boolean>;
+  /** Maps each ISO 3166-1 code to its name in `locale`. Hermes has no `Intl.DisplayNames`. */
+  getRegionNames(regionCodes: string[], locale: string): Promise<Record<string, string>>;
   /** Restores an audible ringer. Resolves `false` if Do Not Disturb forbids the change. */
   enableRinger(): Promise<boolean>;
 }
