@@ -29,7 +29,7 @@ export interface PhoneState extends PhoneConfig {
   /** Monotonic time. */
   bootedAt: number;
 
-  /** The trigger time held by Android, which forgets it when it fires and on a reboot. */
+  /** The trigger time held by Android, which forgets it on a reboot. */
   alarmTime: number | null;
   /** Kotlin's persisted flag, without which a boot or clock broadcast does not start JS. */
   hasStoredAlarm: boolean;

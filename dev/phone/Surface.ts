@@ -5,6 +5,7 @@ import type { SystemSettingsPage } from '../../src/device/SystemControl';
 export type Prompt =
   | { kind: 'permission'; permission: PermissionName }
   | { kind: 'homeRole' }
+  | { kind: 'homeChooser' }
   | { kind: 'pinShortcut'; label: string }
   | { kind: 'settings'; page: SystemSettingsPage }
   | { kind: 'share'; title: string; text: string }
@@ -17,6 +18,8 @@ export type Prompt =
 interface PromptResults {
   permission: 'allow' | 'approximate' | 'deny';
   homeRole: boolean;
+  /** Whether the app is chosen, rather than the standard launcher. */
+  homeChooser: boolean;
   pinShortcut: boolean;
   settings: null;
   share: null;
@@ -37,7 +40,7 @@ export type PromptAnswer<Kind extends PromptKind> = PromptResults[Kind] | null;
 /** Anything that Android shows in front of the app. */
 export type Surface =
   | Prompt
-  | { kind: 'standardHome' | 'homeChooser' | 'recents' | 'notificationShade' }
+  | { kind: 'standardHome' | 'recents' | 'notificationShade' }
   | { kind: 'screenOff' | 'lockScreen' | 'medicalId' | 'call' }
   | { kind: 'app'; packageName: string; activityName: string; label: string }
   | { kind: 'dialer'; number: string }

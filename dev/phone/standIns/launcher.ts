@@ -21,27 +21,35 @@ export function listLaunchableApps({ apps, unavailablePackages }: PhoneConfig): 
 export function createLauncherRole(system: PhoneSystem, process: AppProcess): LauncherRole {
   const { state, surfaces, appendLog } = system;
 
-  async function openSystemApp(kind: 'homeChooser' | 'standardHome'): Promise<boolean> {
-    if (state.getState().missingSystemApps.includes(kind)) {
-      return false;
+  function applyHomeChoice(isDefaultHome: boolean | null): void {
+    if (isDefaultHome !== null) {
+      state.setState({ isDefaultHome });
     }
-    appendLog({ kind: 'launch', to: kind, outcome: 'opened' });
-    surfaces.showSurface({ kind });
-    return true;
   }
 
   return {
     isDefaultHome: async () => state.getState().isDefaultHome,
     async requestDefaultHome() {
       if (!state.getState().isDefaultHome) {
-        await surfaces.showPrompt({ kind: 'homeRole' }, isAccepted =>
-          state.setState({ isDefaultHome: isAccepted === true }),
-        );
+        await surfaces.showPrompt({ kind: 'homeRole' }, applyHomeChoice);
       }
       return state.getState().isDefaultHome;
     },
-    openHomeChooser: () => openSystemApp('homeChooser'),
-    openStandardHome: () => openSystemApp('standardHome'),
+    async openHomeChooser() {
+      if (state.getState().missingSystemApps.includes('homeChooser')) {
+        return false;
+      }
+      await surfaces.showPrompt({ kind: 'homeChooser' }, applyHomeChoice);
+      return true;
+    },
+    async openStandardHome() {
+      if (state.getState().missingSystemApps.includes('standardHome')) {
+        return false;
+      }
+      appendLog({ kind: 'launch', to: 'standardHome', outcome: 'opened' });
+      surfaces.showSurface({ kind: 'standardHome' });
+      return true;
+    },
     async requestReturnShortcut(label) {
       const { isDefaultHome, canPinShortcuts } = state.getState();
       if (isDefaultHome || !canPinShortcuts) {

@@ -33,9 +33,6 @@ export function createPermissions({ state, surfaces }: PhoneSystem): Permissions
   function decideWithoutDialog(name: PermissionName): PermissionResult | null {
     const { permissions, isLocationPrecise, blockedPermissions, isSmsRestricted, apiLevel } =
       state.getState();
-    if (name === 'backgroundLocation' && !permissions.location) {
-      return 'denied';
-    }
     const isGroupGranted = getPermissionGroup(name).some(member => permissions[member]);
     const isHeldInFull = isGroupGranted && (name !== 'location' || isLocationPrecise);
     if (isHeldInFull || (name === 'backgroundLocation' && apiLevel < 29)) {
@@ -55,21 +52,28 @@ export function createPermissions({ state, surfaces }: PhoneSystem): Permissions
       }
       return grantPermission(name);
     }
-    // Dismissing the dialog does not count towards blocking it.
-    return answer === 'deny' ? denyPermission(name) : 'denied';
+    if (answer === 'deny') {
+      return denyPermission(name);
+    }
+    // Android reports a dismissed first dialog like a permanent denial, yet shows it again.
+    return state.getState().deniedPermissions.includes(name) ? 'denied' : 'blocked';
   }
 
-  return {
-    async request(permission) {
-      const result =
-        decideWithoutDialog(permission) ??
-        (await surfaces.showPrompt({ kind: 'permission', permission }, answer =>
-          applyAnswer(permission, answer),
-        ));
-      // A refused upgrade to precise location leaves approximate location granted.
-      return permission === 'location' && state.getState().permissions.location
-        ? 'granted'
-        : result;
-    },
-  };
+  async function requestPermission(permission: PermissionName): Promise<PermissionResult> {
+    if (permission === 'backgroundLocation' && !state.getState().permissions.location) {
+      const foregroundResult = await requestPermission('location');
+      if (foregroundResult !== 'granted') {
+        return foregroundResult;
+      }
+    }
+    const result =
+      decideWithoutDialog(permission) ??
+      (await surfaces.showPrompt({ kind: 'permission', permission }, answer =>
+        applyAnswer(permission, answer),
+      ));
+    // A refused upgrade to precise location leaves approximate location granted.
+    return permission === 'location' && state.getState().permissions.location ? 'granted' : result;
+  }
+
+  return { request: requestPermission };
 }

@@ -1,7 +1,11 @@
+import { MINUTE_MS } from '../../../src/constants/time';
 import type { WakeReason } from '../../../src/device/BackgroundRunner';
 import type { Unsubscribe } from '../../../src/device/Unsubscribe';
 import type { Kernel } from './kernel';
 import type { ProcessManager } from './processManager';
+
+/** Kotlin re-arms a fired alarm, so that a process that dies before `setAlarm` is woken again. */
+const ALARM_RETRY_MS = 5 * MINUTE_MS;
 
 export interface AlarmManager {
   setAlarm(alarmTime: number | null): void;
@@ -24,7 +28,7 @@ export function createAlarmManager(
   }
 
   function fireAlarm(): void {
-    state.setState({ alarmTime: null });
+    setAlarm(getWallTime() + ALARM_RETRY_MS);
     sendBroadcast('alarm');
   }
 
@@ -36,13 +40,11 @@ export function createAlarmManager(
     }
   }
 
+  function setAlarm(alarmTime: number | null): void {
+    state.setState({ alarmTime, hasStoredAlarm: alarmTime !== null });
+    rescheduleAlarm();
+  }
+
   rescheduleAlarm();
-  return {
-    setAlarm(alarmTime) {
-      state.setState({ alarmTime, hasStoredAlarm: alarmTime !== null });
-      rescheduleAlarm();
-    },
-    rescheduleAlarm,
-    sendBroadcast,
-  };
+  return { setAlarm, rescheduleAlarm, sendBroadcast };
 }

@@ -1,8 +1,12 @@
+import { MINUTE_MS } from '../../../src/constants/time';
 import type { Device } from '../../../src/device/Device';
 import type { Services } from '../../../src/services/createServices';
 import { NO_PROCESS, type ForegroundJob, type RunningApp } from '../RuntimeState';
 import { createAppProcess, type AppProcess } from './appProcess';
 import type { Kernel } from './kernel';
+
+/** A job that runs for longer continues without the foreground service and its wake lock. */
+const JOB_TIMEOUT_MS = 35 * MINUTE_MS;
 
 export interface ProcessManager {
   /** Starts the process if it is dead. */
@@ -18,7 +22,7 @@ export interface ProcessManager {
 }
 
 export function createProcessManager(
-  { runtime, getProcess }: Kernel,
+  { runtime, scheduler, getProcess }: Kernel,
   createDevice: (process: AppProcess) => Device,
   createServices: (device: Device) => Promise<Services>,
 ): ProcessManager {
@@ -38,15 +42,21 @@ export function createProcessManager(
     return runtime.getState().app ?? startProcess();
   }
 
+  function releaseService(job: ForegroundJob): void {
+    runtime.setState(({ foregroundJobs }) => ({
+      foregroundJobs: foregroundJobs.filter(other => other !== job),
+    }));
+  }
+
   async function runForegroundJob<Result>(kind: ForegroundJob['kind'], job: () => Promise<Result>) {
     const entry = { kind, isStartedInForeground: runtime.getState().isForeground };
     runtime.setState(({ foregroundJobs }) => ({ foregroundJobs: foregroundJobs.concat(entry) }));
+    const cancelTimeout = scheduler.schedule(JOB_TIMEOUT_MS, () => releaseService(entry));
     try {
       return await job();
     } finally {
-      runtime.setState(({ foregroundJobs }) => ({
-        foregroundJobs: foregroundJobs.filter(other => other !== entry),
-      }));
+      cancelTimeout();
+      releaseService(entry);
     }
   }
 
