@@ -1,0 +1,63 @@
+import type { DeviceStatus } from '../../device/DeviceStatus';
+import type { PermissionName } from '../../device/Permissions';
+import type { SystemSettingsPage } from '../../device/SystemControl';
+import type { en } from '../../i18n/en';
+
+/** From Android 15, the SMS permissions of a sideloaded app are restricted settings. */
+const RESTRICTED_SMS_API_LEVEL = 35;
+
+type StepName = keyof typeof en.permissions.steps;
+
+export type SettingsGuideName = PermissionName | 'preciseLocation' | 'backgroundUsage';
+
+/** Instructions for a change that only the user can make, in the system settings. */
+export interface SettingsGuide {
+  page: SystemSettingsPage;
+  stepNames: StepName[];
+  /** Steps for a phone that refuses `stepNames` as a restricted setting. */
+  restrictedStepNames?: StepName[];
+  isComplete: boolean;
+}
+
+const PERMISSION_STEP_NAMES: Record<PermissionName, StepName[]> = {
+  contacts: ['tapPermissions', 'tapContacts', 'chooseAllow'],
+  phone: ['tapPermissions', 'tapPhone', 'chooseAllow'],
+  sendSms: ['tapPermissions', 'tapSms', 'chooseAllow'],
+  receiveSms: ['tapPermissions', 'tapSms', 'chooseAllow'],
+  location: ['tapPermissions', 'tapLocation', 'chooseWhileUsing'],
+  backgroundLocation: ['tapPermissions', 'tapLocation', 'chooseAllTheTime'],
+  notifications: ['enableNotifications', 'enableSharingChannel'],
+  camera: ['tapPermissions', 'tapCamera', 'chooseAllow'],
+};
+
+function getPermissionGuide(name: PermissionName, status: DeviceStatus): SettingsGuide {
+  const canBeRestricted =
+    (name === 'sendSms' || name === 'receiveSms') && status.apiLevel >= RESTRICTED_SMS_API_LEVEL;
+  return {
+    page: name === 'notifications' ? 'notifications' : 'app_details',
+    stepNames: PERMISSION_STEP_NAMES[name],
+    restrictedStepNames: canBeRestricted
+      ? ['openAppMenu', 'allowRestrictedSettings', 'repeatSmsSteps']
+      : undefined,
+    isComplete: status.permissions[name],
+  };
+}
+
+export function getSettingsGuide(name: SettingsGuideName, status: DeviceStatus): SettingsGuide {
+  switch (name) {
+    case 'preciseLocation':
+      return {
+        page: 'app_details',
+        stepNames: ['tapPermissions', 'tapLocation', 'enablePreciseLocation'],
+        isComplete: status.isLocationPrecise,
+      };
+    case 'backgroundUsage':
+      return {
+        page: 'app_details',
+        stepNames: ['tapBattery', 'chooseUnrestricted'],
+        isComplete: !status.isBackgroundRestricted,
+      };
+    default:
+      return getPermissionGuide(name, status);
+  }
+}
