@@ -50,6 +50,10 @@ export function createSystemControl(system: PhoneSystem, process: AppProcess): S
       }
       return surfaces.showPrompt({ kind: 'settings', page }, () => true);
     },
+    async getRegionNames(regionCodes, locale) {
+      const displayNames = new Intl.DisplayNames(locale, { type: 'region' });
+      return Object.fromEntries(regionCodes.map(code => [code, displayNames.of(code) ?? code]));
+    },
     async enableRinger() {
       if (state.getState().isDoNotDisturbOn) {
         return false;
