@@ -1,3 +1,7 @@
-export type LocationRouteParams = { SendLocation: undefined; LocationSettings: undefined };
+export type LocationRouteParams = {
+  SendLocation: undefined;
+  SharingStatus: undefined;
+  LocationSettings: undefined;
+};
 
 export const locationRoutes = {};

@@ -17,7 +17,7 @@ export const trustedRequesterSchema = z.object({
   name: personNameSchema,
   phone: e164Schema,
   enabled: z.boolean(),
-  lastRequestAt: timestampSchema.nullable(),
+  lastRequestAt: timestampSchema.nullish(),
 });
 
 export type TrustedRequester = z.infer<typeof trustedRequesterSchema>;
