@@ -1,0 +1,5 @@
+<shape xmlns:android="http://schemas.android.com/apk/res/android">
+    <corners android:radius="20dp" />
+    <solid android:color="@color/panel" />
+    <stroke android:width="1dp" android:color="@color/panel_border" />
+</shape>
