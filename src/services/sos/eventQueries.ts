@@ -1,0 +1,68 @@
+import type { SosCall, SosEvent, SosSms } from '../../storage/records/sosEvent';
+import type { StoredData } from '../../storage/tables';
+
+/** `retrying`: the SOS has ended, but a message is still due. */
+export type SosActivity = 'running' | 'retrying' | 'idle';
+
+export function isHoldCompleted({ state }: SosEvent): boolean {
+  return state !== 'armed' && state !== 'cancelled';
+}
+
+/** The newest event whose hold completed. No other event sends or calls. */
+export function getCurrentEvent({ sosEvents }: Pick<StoredData, 'sosEvents'>) {
+  return sosEvents.find(isHoldCompleted);
+}
+
+export function listMessages({ results }: SosEvent, kind?: SosSms['kind']): SosSms[] {
+  return results
+    .filter(result => result.channel === 'sms')
+    .filter(message => kind === undefined || message.kind === kind);
+}
+
+export function findMessage(event: SosEvent, kind: SosSms['kind'], phone: string) {
+  return listMessages(event, kind).find(message => message.phone === phone);
+}
+
+export function listCalls({ results }: SosEvent): SosCall[] {
+  return results.filter(result => result.channel === 'call');
+}
+
+/** The call that the ladder is dialling or has in progress. */
+export function getCurrentCall(event: SosEvent): SosCall | undefined {
+  return event.ladder.currentPhone === null ? undefined : listCalls(event).pop();
+}
+
+export function getNextCallPhone({ ladder }: SosEvent): string | undefined {
+  return ladder.phones[ladder.dialCount % ladder.phones.length];
+}
+
+export function hasRecipients(event: SosEvent): boolean {
+  return listMessages(event).length > 0 || event.ladder.phones.length > 0;
+}
+
+/** A message stays due while its attempt waits for a position, the rate limit or the radio. */
+export function isMessageDue({ checkpoint }: SosEvent, { schedule }: SosSms): boolean {
+  return schedule !== null && schedule.dueAgeMs <= checkpoint.ageMs;
+}
+
+/** Whether any alert has yet to get the result of its first attempt. */
+export function isSendingFirstAlerts(event: SosEvent): boolean {
+  return listMessages(event, 'alert').some(
+    ({ schedule, outcome, attemptCount }) =>
+      schedule !== null && (outcome === 'unsent' || (outcome === 'pending' && attemptCount === 1)),
+  );
+}
+
+export function isRunning({ state }: SosEvent): boolean {
+  return state === 'locating' || state === 'sending' || state === 'calling';
+}
+
+export function getSosActivity(event: SosEvent | undefined): SosActivity {
+  if (event === undefined) {
+    return 'idle';
+  }
+  if (isRunning(event)) {
+    return 'running';
+  }
+  return listMessages(event).some(({ schedule }) => schedule !== null) ? 'retrying' : 'idle';
+}
