@@ -14,6 +14,7 @@ export function createSystemControl(): SystemControl {
         AccessibilityInfo.addEventListener('screenReaderChanged', handler),
       ),
     openSettings: page => NativeSystem.openSettings(page),
+    getRegionNames: (regionCodes, locale) => NativeSystem.getRegionNames(regionCodes, locale),
     enableRinger: () => NativeSystem.enableRinger(),
   };
 }

@@ -34,6 +34,7 @@ export type NativeStatus = {
 export interface Spec extends TurboModule {
   getStatus(): Promise<NativeStatus>;
   openSettings(page: string): Promise<boolean>;
+  getRegionNames(regionCodes: string[], locale: string): Promise<{ [regionCode: string]: string }>;
   enableRinger(): Promise<boolean>;
   readonly onStatusChange: CodegenTypes.EventEmitter<void>;
 }
