@@ -1,1 +1,6 @@
-export const location = {} as const;
+export const location = {
+  notice: {
+    title: 'Location sharing is on',
+    body: 'Who can find you: {{names}}',
+  },
+} as const;
