@@ -20,6 +20,13 @@ const VARIANT_COLORS = {
   sos: { background: 'sos', border: 'sosBorder', text: 'onSos' },
 } satisfies Record<string, ButtonColors>;
 
+/** A disabled button loses its fill and border, but its text stays readable. */
+const DISABLED_COLORS: ButtonColors = {
+  background: 'page',
+  border: 'panelBorder',
+  text: 'disabledText',
+};
+
 const TEXT_VARIANTS: Record<keyof typeof TARGET_SIZES, TextVariant> = {
   minimum: 'body',
   regular: 'button',
@@ -28,7 +35,7 @@ const TEXT_VARIANTS: Record<keyof typeof TARGET_SIZES, TextVariant> = {
 
 interface BigButtonProps extends Pick<
   PressTargetProps,
-  'label' | 'onPress' | 'isDisabled' | 'isSecret' | 'repeatGroup'
+  'label' | 'onPress' | 'isDisabled' | 'isSecret' | 'hasInitialFocus' | 'repeatGroup'
 > {
   /** Replaces `label` as the accessible name where several buttons share one label. */
   accessibilityLabel?: string;
@@ -49,7 +56,9 @@ export const BigButton = memo(function BigButtonView({
 }: BigButtonProps) {
   const { colors, sizeScale } = useTheme();
   const isInRow = useContext(IsInButtonRowContext);
-  const { background, border, text } = VARIANT_COLORS[variant];
+  const { background, border, text } = pressProps.isDisabled
+    ? DISABLED_COLORS
+    : VARIANT_COLORS[variant];
   return (
     <PressTarget
       {...pressProps}

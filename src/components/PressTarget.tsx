@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { TARGET_SIZES } from '../constants/touch';
 import { ModalRegistryContext } from '../hooks/useModal';
@@ -19,6 +19,8 @@ export interface PressTargetProps {
   isDisabled?: boolean;
   /** Prevents the app from speaking `label`. */
   isSecret?: boolean;
+  /** Takes accessibility focus when it appears. */
+  hasInitialFocus?: boolean;
   /** Controls that share a group accept quick repeated presses. */
   repeatGroup?: string;
   style?: StyleProp<ViewStyle>;
@@ -33,6 +35,7 @@ export function PressTarget({
   isChecked,
   isDisabled = false,
   isSecret = false,
+  hasInitialFocus = false,
   repeatGroup,
   style,
 }: PressTargetProps) {
@@ -41,6 +44,12 @@ export function PressTarget({
   const { lastPressedViewRef } = useRequiredContext(ModalRegistryContext);
   const viewRef = useRef<View>(null);
   const isPendingRef = useRef(false);
+
+  useEffect(() => {
+    if (hasInitialFocus && viewRef.current !== null) {
+      services.device.feedback.setAccessibilityFocus(viewRef.current);
+    }
+  }, [hasInitialFocus, services]);
 
   async function handlePress(): Promise<void> {
     if (isDisabled || isPendingRef.current) {
@@ -72,7 +81,7 @@ export function PressTarget({
       aria-label={label}
       aria-checked={isChecked}
       aria-disabled={isDisabled}
-      style={[styles.target, style, isDisabled ? styles.disabled : isPressed && pressedStyle]}
+      style={[styles.target, style, isPressed && !isDisabled && pressedStyle]}
       {...handlers}
     >
       {children}
@@ -84,5 +93,4 @@ const styles = StyleSheet.create({
   target: { minWidth: TARGET_SIZES.minimum, minHeight: TARGET_SIZES.minimum, cursor: 'pointer' },
   scaled: { opacity: 0.8, transform: [{ scale: 0.96 }] },
   dimmed: { opacity: 0.6 },
-  disabled: { opacity: 0.4 },
 });

@@ -6,7 +6,12 @@ import { PressTarget, type PressTargetProps } from './PressTarget';
 /** The frame of a full-width tappable row. */
 export function PressableRow({ style, ...pressProps }: PressTargetProps) {
   const styles = useStyles();
-  return <PressTarget {...pressProps} style={[styles.row, style]} />;
+  return (
+    <PressTarget
+      {...pressProps}
+      style={[styles.row, pressProps.isDisabled && styles.disabled, style]}
+    />
+  );
 }
 
 const useStyles = createStyleHook(({ colors, sizeScale }) => ({
@@ -22,4 +27,5 @@ const useStyles = createStyleHook(({ colors, sizeScale }) => ({
     borderColor: colors.controlBorder,
     backgroundColor: colors.control,
   },
+  disabled: { borderColor: colors.panelBorder, backgroundColor: colors.page },
 }));

@@ -1,4 +1,5 @@
-import { View, type TextInputProps } from 'react-native';
+import type { Ref } from 'react';
+import { View, type TextInput as NativeTextInput, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { RADII, SPACING } from '../constants/theme';
 import { TARGET_SIZES } from '../constants/touch';
@@ -18,6 +19,8 @@ export interface TextBoxProps extends Pick<
   | 'autoCapitalize'
   | 'autoCorrect'
   | 'autoFocus'
+  | 'enterKeyHint'
+  | 'submitBehavior'
   | 'onSubmitEditing'
 > {
   /** The accessible name. */
@@ -26,6 +29,7 @@ export interface TextBoxProps extends Pick<
   onChangeText(value: string): void;
   onFocus?(): void;
   onBlur?(): void;
+  ref?: Ref<NativeTextInput>;
   icon?: IconName;
   hasError?: boolean;
 }

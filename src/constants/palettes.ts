@@ -10,6 +10,7 @@ const DARK_PALETTE = {
 
   text: '#ffffff',
   secondaryText: '#c7c7c7',
+  disabledText: '#a6a6a6',
   accentText: '#2ed373',
   warningText: '#ffc247',
   errorText: '#ff8f8f',
@@ -36,6 +37,7 @@ const LIGHT_PALETTE: Palette = {
 
   text: '#000000',
   secondaryText: '#363636',
+  disabledText: '#4d4d4d',
   accentText: '#004d26',
   warningText: '#5c3a00',
   errorText: '#8a0c13',

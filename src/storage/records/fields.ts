@@ -4,8 +4,8 @@ import { countCharacters } from '../../utils/text';
 
 export const idSchema = z.string().min(1);
 
-/** Epoch milliseconds, within the range of `Date`. */
-export const timestampSchema = z.number().min(0).max(8e15);
+/** Epoch milliseconds, up to a year that formats with four digits. */
+export const timestampSchema = z.number().min(0).max(Date.UTC(9999, 0));
 
 export const e164Schema = z.string().regex(/^\+[1-9]\d{3,18}$/);
 
