@@ -2,6 +2,7 @@ import type { Device } from '../device/Device';
 import { openDataStore } from '../storage/store';
 import { createAlarmScheduler } from './alarmScheduler';
 import { createAppCatalog } from './apps/appCatalog';
+import { startHomeRoleTracking } from './apps/homeRole';
 import { createDeviceStatusMonitor } from './deviceStatusMonitor';
 import { createLocalization } from './localization';
 import { startLockScreenSync } from './medical/lockScreenSync';
@@ -41,6 +42,7 @@ export async function createServices(device: Device) {
   messagingContext.alarmScheduler.start();
   messagingContext.incomingSmsRouter.start();
 
+  startHomeRoleTracking(context);
   startLockScreenSync(context);
   startPhotoCleanup(context);
   device.window.onForegroundChange(store.synchronize);
