@@ -10,7 +10,7 @@ export interface LogEntry {
   outcome?: string;
 }
 
-interface Timestamps {
+export interface Timestamps {
   at: number;
   /** Unaffected by clock changes and reboots. */
   monotonicTime: number;

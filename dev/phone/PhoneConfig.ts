@@ -56,6 +56,8 @@ export interface PhoneConfig extends Omit<
 
   addressBook: AddressBookEntry[];
   hasCamera: boolean;
+  /** In the browser, shows a keyboard and reports its height while a field has focus. */
+  hasOnScreenKeyboard: boolean;
   isDoNotDisturbOn: boolean;
   isStorageReadFailing: boolean;
   isStorageWriteFailing: boolean;
@@ -81,6 +83,10 @@ export const SIM_PATCHES = {
     defaultVoiceSubscriptionId: null,
   },
 } satisfies Record<string, PhonePatch>;
+
+export function assignSimRegion(simCards: SimCard[], region: string | null): SimCard[] {
+  return simCards.map(simCard => ({ ...simCard, region }));
+}
 
 export const DEFAULT_FIX = { lat: 38.88947, lng: -77.03524, accuracyM: 12, afterMs: 1000 };
 
@@ -146,6 +152,7 @@ export const DEFAULT_CONFIG: PhoneConfig = {
 
   addressBook: [],
   hasCamera: true,
+  hasOnScreenKeyboard: false,
   isStorageReadFailing: false,
   isStorageWriteFailing: false,
 };

@@ -37,6 +37,8 @@ export type PromptKind = Prompt['kind'];
 /** `null` dismisses the prompt, as the Back key does. */
 export type PromptAnswer<Kind extends PromptKind> = PromptResults[Kind] | null;
 
+export type SurfaceOf<Kind extends Surface['kind']> = Extract<Surface, { kind: Kind }>;
+
 /** Anything that Android shows in front of the app. */
 export type Surface =
   | Prompt

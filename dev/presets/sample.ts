@@ -68,7 +68,6 @@ const SAMPLE_DATA: Preset['data'] = {
       name: ANNA.name,
       phone: ANNA.phone,
       enabled: true,
-      lastRequestAt: null,
     },
   ],
   settings: {

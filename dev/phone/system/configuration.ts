@@ -1,4 +1,4 @@
-import { DEFAULT_CONFIG, type PhonePatch } from '../PhoneConfig';
+import { assignSimRegion, DEFAULT_CONFIG, type PhonePatch } from '../PhoneConfig';
 import type { PhoneState } from '../PhoneState';
 import type { PhoneSystem } from './PhoneSystem';
 
@@ -56,8 +56,7 @@ export function mergePatch(
   assertKnownFields(permissions, DEFAULT_CONFIG.permissions);
   return {
     ...state,
-    simCards:
-      region === undefined ? state.simCards : state.simCards.map(sim => ({ ...sim, region })),
+    simCards: region === undefined ? state.simCards : assignSimRegion(state.simCards, region),
     ...patch,
     permissions: { ...state.permissions, ...permissions },
     lastKnownFix: resolveLastKnownFix(state, patch, monotonicTime),

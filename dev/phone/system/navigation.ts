@@ -8,12 +8,17 @@ export type Navigation = ReturnType<typeof createNavigation>;
 
 /** The user's ways of moving between the app and the rest of the phone. */
 export function createNavigation({ state, runtime, getProcess }: Kernel, surfaces: SurfaceStack) {
+  /** Returns to the app through Recents, which sends no Home intent. */
+  function resumeApp(): void {
+    surfaces.replaceSurfaces([]);
+  }
+
   /** Unlocks the phone and taps the app's icon. */
   function openApp(): void {
     if (runtime.getState().hasActivity) {
       getProcess()?.homeIntent.emit();
     }
-    surfaces.replaceSurfaces([]);
+    resumeApp();
   }
 
   function pressHome(): void {
@@ -65,6 +70,7 @@ export function createNavigation({ state, runtime, getProcess }: Kernel, surface
   }
 
   return {
+    resumeApp,
     openApp,
     pressHome,
     pressBack,
