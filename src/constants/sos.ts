@@ -29,6 +29,7 @@ export const SMS_RESULT_WAIT_MS = 3 * SECOND_MS;
 
 export const CALL_START_TIMEOUT_MS = 30 * SECOND_MS;
 export const CALL_COUNTDOWN_MS = 20 * SECOND_MS;
+export const CALL_COUNTDOWN_SPEECH_INTERVAL_SECONDS = 10;
 export const CALL_ROUND_COUNT = 3;
 
 /** A longer call is taken to be a conversation, not voicemail. */
@@ -36,7 +37,7 @@ export const LONG_CALL_MS = 2 * MINUTE_MS;
 
 export const MAX_SOS_DURATION_MS = 30 * MINUTE_MS;
 
-/** A finished SOS records replies until it is this old. */
+/** An SOS records replies for this long after its last activity. */
 export const REPLY_WINDOW_MS = HOUR_MS;
 
 /** Each heartbeat postpones the watchdog alarm, which therefore fires only after a kill. */

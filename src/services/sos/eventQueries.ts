@@ -66,3 +66,26 @@ export function getSosActivity(event: SosEvent | undefined): SosActivity {
   }
   return listMessages(event).some(({ schedule }) => schedule !== null) ? 'retrying' : 'idle';
 }
+
+/** The messages that the status reports: the all-clears once stopped, otherwise the alerts. */
+export function listReportedMessages(event: SosEvent): SosSms[] {
+  return listMessages(event, event.isStopped && !event.isTest ? 'all_clear' : 'alert');
+}
+
+export function canRetryMessage({ isStopped }: SosEvent, { kind, outcome }: SosSms): boolean {
+  const isUnsuccessful = outcome === 'failed' || outcome === 'unconfirmed';
+  return isUnsuccessful && kind === (isStopped ? 'all_clear' : 'alert');
+}
+
+/** While this is true, a completed hold shows the status instead of starting a new SOS. */
+export function isAlerting(event: SosEvent | undefined): boolean {
+  return (
+    event !== undefined &&
+    !event.isTest &&
+    (isSendingFirstAlerts(event) || event.ladder.phase === 'in_call')
+  );
+}
+
+export function isCountingDown(data: Pick<StoredData, 'sosEvents'>): boolean {
+  return getCurrentEvent(data)?.ladder.phase === 'countdown';
+}

@@ -23,6 +23,7 @@ const smsResultSchema = z.object({
   failureReason: z
     .enum(['no_signal', 'radio_off', 'no_sim', 'permission_denied', 'rate_limited', 'unknown'])
     .nullable(),
+  hasLocation: z.boolean(),
   attemptCount: countSchema,
   unconfirmedCount: countSchema,
   backoffExponent: countSchema,

@@ -1,0 +1,111 @@
+import type { CallOutcome } from '../../device/Dialer';
+import type { SosEvent } from '../../storage/records/sosEvent';
+import { getEmergencyNumber, isEmergencyNumber } from '../../utils/emergencyNumbers';
+import type { ServiceContext } from '../ServiceContext';
+import { selectSubscriptionId } from '../sms/simSelection';
+import { getDialLimit } from './eventLifecycle';
+import { getNextCallPhone, isSendingFirstAlerts, listCalls, listMessages } from './eventQueries';
+import type { EventRepository } from './eventRepository';
+import {
+  endLadder,
+  findLadderTransition,
+  hasAutomaticCallsLeft,
+  hasPhaseTimedOut,
+  recordDial,
+  recordDialOutcome,
+  setDialLimit,
+} from './ladderUpdates';
+
+export interface CallLadder {
+  /** Follows the line's state, and places the next automatic call if it is due. */
+  placeDueCall(event: SosEvent): void;
+  callNext(event: SosEvent): void;
+  callEmergencyNumber(event: SosEvent): void;
+}
+
+export function createCallLadder(
+  context: ServiceContext,
+  events: EventRepository,
+  onResult: () => void,
+): CallLadder {
+  const { store, deviceStatus } = context;
+  const { dialer } = context.device;
+
+  async function requestCall(phone: string): Promise<CallOutcome> {
+    try {
+      // Android lets only the default dialer call an emergency number.
+      if (isEmergencyNumber(phone)) {
+        return await dialer.openDialer(phone);
+      }
+      const subscriptionId = selectSubscriptionId(context, 'call');
+      return await dialer.call(phone, { useSpeaker: true, subscriptionId });
+    } catch {
+      return 'failed';
+    }
+  }
+
+  async function dialNumber(event: SosEvent, phone: string, dialIncrement: 0 | 1): Promise<void> {
+    const callIndex = listCalls(events.update(event, recordDial(phone, dialIncrement))).length - 1;
+    const outcome = await requestCall(phone);
+    if (outcome !== 'placed') {
+      events.update(event, recordDialOutcome(callIndex, outcome));
+      onResult();
+    }
+  }
+
+  function callNext(event: SosEvent): void {
+    const phone = getNextCallPhone(event);
+    if (phone !== undefined && !event.isStopped) {
+      dialNumber(event, phone, 1);
+    }
+  }
+
+  function callNextOrEnd(event: SosEvent): void {
+    if (hasAutomaticCallsLeft(event)) {
+      callNext(event);
+    } else {
+      events.update(event, endLadder);
+    }
+  }
+
+  function followCallState(event: SosEvent): SosEvent {
+    const transition = findLadderTransition(event, dialer.getCallState());
+    return transition === null ? event : followCallState(events.update(event, transition));
+  }
+
+  function isSmsDenied(event: SosEvent): boolean {
+    const { sendSms } = deviceStatus.getState().permissions;
+    return listMessages(event, 'alert').some(
+      ({ outcome, failureReason }) =>
+        outcome !== 'sent' && (!sendSms || failureReason === 'permission_denied'),
+    );
+  }
+
+  function enableCalls(event: SosEvent): SosEvent {
+    const { ladder, isTest } = event;
+    const dialLimit = getDialLimit(store.getData().sosSettings, ladder.phones.length, isTest);
+    return events.update(event, setDialLimit(dialLimit));
+  }
+
+  function placeDueCall(previousEvent: SosEvent): void {
+    const event = followCallState(previousEvent);
+    const { phase } = event.ladder;
+    if (phase === 'waiting' && isSmsDenied(event)) {
+      callNextOrEnd(enableCalls(event));
+    } else if (phase === 'waiting' && !isSendingFirstAlerts(event)) {
+      callNextOrEnd(event);
+    } else if (phase !== 'in_call' && hasPhaseTimedOut(event)) {
+      callNextOrEnd(event);
+    }
+  }
+
+  return {
+    placeDueCall,
+    callNext,
+    callEmergencyNumber(event) {
+      if (!event.isTest) {
+        dialNumber(event, getEmergencyNumber(context.getRegion()), 0);
+      }
+    },
+  };
+}

@@ -1,0 +1,138 @@
+import {
+  CALL_COUNTDOWN_MS,
+  CALL_START_TIMEOUT_MS,
+  LONG_CALL_MS,
+  MAX_SOS_DURATION_MS,
+  SMS_RESULT_WAIT_MS,
+} from '../../constants/sos';
+import type { CallState } from '../../device/Dialer';
+import type { CallLadderState, SosCall, SosEvent } from '../../storage/records/sosEvent';
+import { isEmergencyNumber } from '../../utils/emergencyNumbers';
+import { getCurrentCall, listCalls } from './eventQueries';
+import type { EventUpdate } from './eventRepository';
+
+/** The age at which the ladder's phase times out, or `Infinity`. */
+export function getPhaseDeadline({ ladder, search }: SosEvent): number {
+  switch (ladder.phase) {
+    case 'waiting':
+      return search === null ? Infinity : search.endAgeMs + SMS_RESULT_WAIT_MS;
+    case 'dialing':
+      return ladder.phaseStartAgeMs + CALL_START_TIMEOUT_MS;
+    case 'in_call':
+      return ladder.phaseStartAgeMs + LONG_CALL_MS;
+    case 'countdown':
+      return ladder.phaseStartAgeMs + CALL_COUNTDOWN_MS;
+    case 'ended':
+      return Infinity;
+  }
+}
+
+export function hasPhaseTimedOut(event: SosEvent): boolean {
+  return event.checkpoint.ageMs >= getPhaseDeadline(event);
+}
+
+export function hasAutomaticCallsLeft({ ladder }: SosEvent): boolean {
+  return ladder.dialCount < ladder.dialLimit;
+}
+
+function enterPhase(
+  { ladder, checkpoint }: SosEvent,
+  phase: CallLadderState['phase'],
+  currentPhone: string | null = null,
+): CallLadderState {
+  return { ...ladder, phase, phaseStartAgeMs: checkpoint.ageMs, currentPhone };
+}
+
+/** The first call belongs to the SOS itself, so it is still placed. */
+export function cancelFollowUpCalls(ladder: CallLadderState): CallLadderState {
+  return { ...ladder, dialLimit: Math.min(ladder.dialLimit, 1) };
+}
+
+export function setDialLimit(dialLimit: number): EventUpdate {
+  return event => ({ ...event, ladder: { ...event.ladder, dialLimit } });
+}
+
+export function endLadder(event: SosEvent): SosEvent {
+  return { ...event, ladder: { ...enterPhase(event, 'ended'), dialLimit: 0 } };
+}
+
+function finishCall(event: SosEvent): SosEvent {
+  return {
+    ...event,
+    ladder: enterPhase(event, hasAutomaticCallsLeft(event) ? 'countdown' : 'ended'),
+  };
+}
+
+function setCallOutcome(event: SosEvent, call: SosCall | undefined, outcome: SosCall['outcome']) {
+  return event.results.map(result => (result === call ? { ...call, outcome } : result));
+}
+
+/** `dialIncrement` is 0 for a number outside the ladder. */
+export function recordDial(phone: string, dialIncrement: 0 | 1): EventUpdate {
+  return event => {
+    // Android reports no transition for a second call, so the line's state cannot confirm it.
+    const phase = event.ladder.phase === 'in_call' ? 'in_call' : 'dialing';
+    const dialCount = event.ladder.dialCount + dialIncrement;
+    return {
+      ...event,
+      results: [...event.results, { phone, channel: 'call', outcome: 'unconfirmed' }],
+      ladder: { ...enterPhase(event, phase, phone), dialCount },
+    };
+  };
+}
+
+export function recordDialOutcome(
+  callIndex: number,
+  outcome: 'dialer_opened' | 'failed',
+): EventUpdate {
+  return event => {
+    const call = listCalls(event)[callIndex];
+    const isAwaited = event.ladder.phase === 'dialing' && call === getCurrentCall(event);
+    const updated = { ...event, results: setCallOutcome(event, call, outcome) };
+    return isAwaited && outcome === 'failed' ? finishCall(updated) : updated;
+  };
+}
+
+function recordOwnCallStart(event: SosEvent): SosEvent {
+  const call = getCurrentCall(event);
+  // In the dialer the user can change the number, so only a direct call counts as started.
+  const isDirectCall = call?.outcome === 'unconfirmed' && !isEmergencyNumber(call.phone);
+  return {
+    ...event,
+    results: isDirectCall ? setCallOutcome(event, call, 'started') : event.results,
+    ladder: enterPhase(event, 'in_call', event.ladder.currentPhone),
+  };
+}
+
+function recordOtherCallStart(event: SosEvent): SosEvent {
+  return { ...event, ladder: cancelFollowUpCalls(enterPhase(event, 'in_call')) };
+}
+
+export function isOnEmergencyCall({ ladder: { phase, currentPhone } }: SosEvent): boolean {
+  return phase === 'in_call' && currentPhone !== null && isEmergencyNumber(currentPhone);
+}
+
+/** Returns the transition that `callState` and the event's age require, if there is one. */
+export function findLadderTransition(event: SosEvent, callState: CallState): EventUpdate | null {
+  const { phase, currentPhone, dialLimit } = event.ladder;
+  if (phase === 'ended') {
+    return null;
+  }
+  if (event.checkpoint.ageMs >= MAX_SOS_DURATION_MS) {
+    return endLadder;
+  }
+  if (callState === 'idle') {
+    const isCountdownCancelled = phase === 'countdown' && !hasAutomaticCallsLeft(event);
+    return phase === 'in_call' || isCountdownCancelled ? finishCall : null;
+  }
+  if (phase === 'dialing' && callState === 'offhook') {
+    return recordOwnCallStart;
+  }
+  if (phase !== 'in_call' || (callState === 'ringing' && currentPhone !== null)) {
+    return recordOtherCallStart;
+  }
+  if (dialLimit > 0 && (isOnEmergencyCall(event) || hasPhaseTimedOut(event))) {
+    return setDialLimit(0);
+  }
+  return null;
+}

@@ -1,0 +1,150 @@
+import {
+  MAX_RETRY_DELAY_MS,
+  MAX_UNCONFIRMED_REPEATS,
+  MIN_OFFLINE_RETRY_DELAY_MS,
+  MIN_RETRY_DELAY_MS,
+  RETRY_WINDOW_MS,
+  TEST_RETRY_WINDOW_MS,
+} from '../../constants/sos';
+import type { SmsResult } from '../../device/SmsGateway';
+import type { SosEvent, SosSms } from '../../storage/records/sosEvent';
+import { findMessage } from './eventQueries';
+import type { EventUpdate } from './eventRepository';
+
+export type MessageKey = Pick<SosSms, 'kind' | 'phone'>;
+
+type MessageUpdate = (message: SosSms, event: SosEvent) => Partial<SosSms>;
+
+function createSchedule({ checkpoint: { ageMs }, isTest }: SosEvent): SosSms['schedule'] {
+  const windowMs = isTest ? TEST_RETRY_WINDOW_MS : RETRY_WINDOW_MS;
+  return { dueAgeMs: ageMs, expiryAgeMs: ageMs + windowMs };
+}
+
+/** A stopped or expired message has no schedule, and does not get one back. */
+function reschedule({ schedule }: SosSms, event: SosEvent, delayMs: number): SosSms['schedule'] {
+  return schedule && { ...schedule, dueAgeMs: event.checkpoint.ageMs + delayMs };
+}
+
+/** Returns a message that is due immediately. */
+export function createMessage(event: SosEvent, key: MessageKey): SosSms {
+  return {
+    ...key,
+    channel: 'sms',
+    outcome: 'unsent',
+    failureReason: null,
+    attemptCount: 0,
+    unconfirmedCount: 0,
+    backoffExponent: 0,
+    hasLocation: false,
+    // A preliminary message is sent only on behalf of a due alert.
+    schedule: key.kind === 'preliminary' ? null : createSchedule(event),
+  };
+}
+
+function matchesKey(message: SosSms, { kind, phone }: MessageKey): boolean {
+  return message.kind === kind && message.phone === phone;
+}
+
+function updateMessages(update: MessageUpdate): EventUpdate {
+  return event => ({
+    ...event,
+    results: event.results.map(result =>
+      result.channel === 'sms' ? { ...result, ...update(result, event) } : result,
+    ),
+  });
+}
+
+function updateMessage(key: MessageKey, update: MessageUpdate): EventUpdate {
+  return updateMessages((message, event) =>
+    matchesKey(message, key) ? update(message, event) : {},
+  );
+}
+
+export function addMissingMessages(event: SosEvent, keys: MessageKey[]): SosEvent {
+  const messages = keys
+    .filter(({ kind, phone }) => findMessage(event, kind, phone) === undefined)
+    .map(key => createMessage(event, key));
+  return { ...event, results: [...event.results, ...messages] };
+}
+
+export function addOwedAllClears(event: SosEvent): SosEvent {
+  const phones = event.isStopped && !event.isTest ? event.alertedPhones : [];
+  return addMissingMessages(
+    event,
+    phones.map(phone => ({ kind: 'all_clear', phone })),
+  );
+}
+
+export function recordSubmission(key: MessageKey, hasLocation: boolean): EventUpdate {
+  return updateMessage(key, ({ attemptCount }) => ({
+    outcome: 'pending',
+    failureReason: null,
+    attemptCount: attemptCount + 1,
+    hasLocation,
+  }));
+}
+
+function getRetryDelayMs({ backoffExponent }: SosSms, canSendSms: boolean): number {
+  const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** backoffExponent, MAX_RETRY_DELAY_MS);
+  return canSendSms ? delayMs : Math.max(delayMs, MIN_OFFLINE_RETRY_DELAY_MS);
+}
+
+function applyResult(result: SmsResult, canSendSms: boolean): MessageUpdate {
+  return (message, event) => {
+    switch (result.outcome) {
+      case 'sent':
+        return { outcome: 'sent', schedule: null };
+      case 'unconfirmed': {
+        const shouldRepeat = message.unconfirmedCount < MAX_UNCONFIRMED_REPEATS;
+        return {
+          outcome: 'unconfirmed',
+          unconfirmedCount: message.unconfirmedCount + 1,
+          schedule: shouldRepeat ? reschedule(message, event, 0) : null,
+        };
+      }
+      case 'failed':
+        return {
+          outcome: 'failed',
+          failureReason: result.reason,
+          backoffExponent: message.backoffExponent + 1,
+          schedule: reschedule(message, event, getRetryDelayMs(message, canSendSms)),
+        };
+    }
+  };
+}
+
+/** An alert that is with the radio at "I am safe" earns its all-clear only with its result. */
+function markAlerted(event: SosEvent, phone: string): SosEvent {
+  const alertedPhones = [...new Set([...event.alertedPhones, phone])];
+  return addOwedAllClears({ ...event, alertedPhones });
+}
+
+export function recordResult(key: MessageKey, result: SmsResult, canSendSms: boolean): EventUpdate {
+  const update = updateMessage(key, applyResult(result, canSendSms));
+  return result.outcome === 'failed' ? update : event => markAlerted(update(event), key.phone);
+}
+
+/** The message stays due, and `unconfirmedCount` is unchanged: no number of kills silences it. */
+export function recordLostResult(key: MessageKey): EventUpdate {
+  const update = updateMessage(key, () => ({ outcome: 'unconfirmed' }));
+  return event => markAlerted(update(event), key.phone);
+}
+
+/** For the Retry button. It also starts a new retry window. */
+export function restartMessage(key: MessageKey): EventUpdate {
+  return updateMessage(key, (_message, event) => ({
+    backoffExponent: 0,
+    schedule: createSchedule(event),
+  }));
+}
+
+export const resetBackoff = updateMessages((message, event) => ({
+  backoffExponent: 0,
+  schedule: reschedule(message, event, 0),
+}));
+
+export const unscheduleMessages = updateMessages(() => ({ schedule: null }));
+
+export const expireMessages = updateMessages(({ schedule }, { checkpoint }) =>
+  schedule !== null && checkpoint.ageMs >= schedule.expiryAgeMs ? { schedule: null } : {},
+);

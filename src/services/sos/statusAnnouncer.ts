@@ -1,0 +1,68 @@
+import { CALL_COUNTDOWN_SPEECH_INTERVAL_SECONDS } from '../../constants/sos';
+import type { SosEvent } from '../../storage/records/sosEvent';
+import { getEmergencyNumber } from '../../utils/emergencyNumbers';
+import { getDisplayName } from '../people';
+import type { ServiceContext } from '../ServiceContext';
+import { speakText } from '../speech';
+import { getCurrentEvent, isRunning } from './eventQueries';
+import { getCountdownSeconds, getHeadline, getMessageTally } from './statusSummary';
+
+/** Returns a function that speaks the status of `event` if it has changed, never during a call. */
+export function createStatusAnnouncer(context: ServiceContext): (event: SosEvent) => void {
+  const { device, store, deviceStatus, getRegion } = context;
+  const { t } = context.i18n;
+
+  function getName(person: { phone: string }): string {
+    return getDisplayName(store.getData(), person, getRegion());
+  }
+
+  function listSentences(event: SosEvent): (string | undefined)[] {
+    if (event.ladder.phase === 'countdown') {
+      const interval = CALL_COUNTDOWN_SPEECH_INTERVAL_SECONDS;
+      const seconds = getCountdownSeconds(event, event.checkpoint.ageMs);
+      const spokenSeconds = Math.ceil(seconds / interval) * interval;
+      return [getHeadline(event, { t, getName }, spokenSeconds), t('sos.speech.stopHint')];
+    }
+    const number = getEmergencyNumber(getRegion());
+    const needsOtherHelp = event.state === 'failed' && !event.isTest;
+    return [
+      getHeadline(event, { t, getName }),
+      event.state === 'sending' ? undefined : getMessageTally(event, t),
+      needsOtherHelp ? t('sos.speech.emergencyHint', { number: [...number].join(' ') }) : undefined,
+    ];
+  }
+
+  function getSpeech(event: SosEvent): string {
+    return [event.isTest ? t('sos.status.test') : undefined, ...listSentences(event)]
+      .filter(sentence => sentence !== undefined)
+      .join('. ');
+  }
+
+  // A process start must not repeat the last words of an SOS that has ended.
+  const storedEvent = getCurrentEvent(store.getData());
+  let previous =
+    storedEvent === undefined || isRunning(storedEvent)
+      ? null
+      : { eventId: storedEvent.id, speech: getSpeech(storedEvent) };
+
+  device.dialer.onCallStateChange(callState => {
+    if (callState !== 'idle') {
+      device.feedback.stopSpeaking();
+    }
+  });
+
+  return event => {
+    const speech = getSpeech(event);
+    if (previous?.eventId === event.id && previous.speech === speech) {
+      return;
+    }
+    previous = { eventId: event.id, speech };
+    const usesScreenReader =
+      deviceStatus.getState().isScreenReaderEnabled && device.window.isForeground();
+    if (!usesScreenReader) {
+      speakText(context, speech);
+    } else if (device.dialer.getCallState() === 'idle') {
+      device.feedback.announceForAccessibility(speech);
+    }
+  };
+}
