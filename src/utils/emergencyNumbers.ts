@@ -1,4 +1,4 @@
-/** Every GSM phone treats 112 as an emergency number. */
+/** Every GSM phone treats 112 as an emergency number, whatever the local number is. */
 const DEFAULT_EMERGENCY_NUMBER = '112';
 
 /** The general emergency number, or the ambulance number where a region has no general one. */
@@ -16,13 +16,20 @@ const REGIONS_BY_EMERGENCY_NUMBER: Record<string, string> = {
   '123': 'CO EG',
   '131': 'CL',
   '192': 'BR',
-  '911': 'AR AS BM BS BZ CA CR DO EC GU HN JO KY MP MX PA PH PR PY SA SV US UY VE VI',
+  '911':
+    'AG AI AR AS AW BM BS BZ CA CR DM DO EC FJ FM GD GU HN JO KN KY LC LR MH MP MS MX PA PH PR PW ' +
+    'PY SA SV TC TO TV US UY VC VE VG VI',
   '995': 'SG',
-  '999': 'AE BD BH GB GG HK IM JE KE MO MY QA',
+  '999': 'AC AE BD BH FK GB GG HK IM JE KE MO MY NU QA SB SC SD SH SS SZ UG',
   '1122': 'PK',
   '1669': 'TH',
   '1990': 'LK',
+  '9999': 'OM',
+  '10111': 'NA',
 };
+
+/** Further emergency numbers of more than 3 digits, from libphonenumber's short number metadata. */
+const OTHER_LONG_EMERGENCY_NUMBERS = '1022 1220 1298 1444 1730 2611 10177 90000'.split(' ');
 
 export function getEmergencyNumber(region: string | null): string {
   const entry = Object.entries(REGIONS_BY_EMERGENCY_NUMBER).find(
@@ -36,5 +43,8 @@ export function getEmergencyNumber(region: string | null): string {
  * such a number opens the dialer, is never shown as called, and is skipped by a test SOS.
  */
 export function isEmergencyNumber(phone: string): boolean {
-  return /^\d{2,3}$/.test(phone) || Object.keys(REGIONS_BY_EMERGENCY_NUMBER).includes(phone);
+  return (
+    /^\d{2,3}$/.test(phone) ||
+    [...Object.keys(REGIONS_BY_EMERGENCY_NUMBER), ...OTHER_LONG_EMERGENCY_NUMBERS].includes(phone)
+  );
 }

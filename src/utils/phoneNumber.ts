@@ -1,11 +1,13 @@
 import {
   isSupportedCountry,
+  isValidPhoneNumber,
   parsePhoneNumberFromString,
   validatePhoneNumberLength,
   type CountryCode,
+  type PhoneNumber,
 } from 'libphonenumber-js/min';
 import { toAsciiDigits } from './digits';
-import { isEmergencyNumber } from './emergencyNumbers';
+import { isShortNumberInCountry } from './shortNumbers';
 import { normalizeLine } from './text';
 
 export type PhoneNumberError =
@@ -23,15 +25,32 @@ export type PhoneNumberResult =
   { isValid: true; phone: string } | { isValid: false; error: PhoneNumberError };
 
 const MAX_INPUT_LENGTH = 64;
-const SEPARATORS = /[\s()[\]./\-\u2010-\u2015\u2212\u00b7\u30fc]|\u200c|\u200d/g;
+const SEPARATORS = /[\s()[\]<>./'"\-\u2010-\u2015\u2018-\u201e\u2212\u00b7\u30fc]|\u200c|\u200d/g;
 const EXTENSION_SUFFIX =
-  /\d([,;~]|(x|ext|extension|extn|p|w|poste|ramal|int|interno|dw)[:=]?\d+$)/i;
+  /\d([,;~]|(x|ext|extn|extensi[oó]n|p|w|anexo|poste|ramal|int|interno|dw|durchwahl)[:=]?\d+$)/i;
 
-/** Europe's harmonised helplines, such as 116117, and 4-digit services such as 1177 or 3114. */
-const SERVICE_NUMBER = /^(116\d{3}|[13]\d{3})$/;
+/** Mexico dropped the 1 before mobile numbers in 2019, but address books still have it. */
+const LEGACY_MEXICAN_MOBILE = /^\+521(\d{10})$/;
+
+/** In most countries, the longest number that is dialled without its area code. */
+const MAX_LOCAL_NUMBER_LENGTH = 8;
+
+/** The countries whose local numbers are longer. Brazil's 300x and 400x numbers are nationwide. */
+const LOCAL_NUMBER_PATTERNS: Partial<Record<CountryCode, RegExp>> = {
+  AT: /^[1-9]\d{0,8}$/,
+  BR: /^(?![34]00)[1-9]\d{0,8}$/,
+  DE: /^[1-9]\d{0,8}$/,
+};
 
 function toCountryCode(region: string | null): CountryCode | undefined {
   return region !== null && isSupportedCountry(region) ? region : undefined;
+}
+
+function removeFormatting(line: string): string {
+  return toAsciiDigits(line.normalize('NFKC'))
+    .replace(SEPARATORS, '')
+    .replace(/^tel:|[,;]+$/gi, '')
+    .replace(LEGACY_MEXICAN_MOBILE, '+52$1');
 }
 
 function findSyntaxError(compactInput: string): PhoneNumberError | null {
@@ -47,13 +66,34 @@ function findSyntaxError(compactInput: string): PhoneNumberError | null {
   return /^\+?\d*$/.test(compactInput) ? null : 'invalid_character';
 }
 
+function parseValidNumber(digits: string, defaultCountry?: CountryCode): PhoneNumber | undefined {
+  const parsed = parsePhoneNumberFromString(digits, { defaultCountry, extract: false });
+  // The first parse can accept an unassigned area code under a calling code that is shared.
+  return parsed?.isValid() && isValidPhoneNumber(parsed.number) ? parsed : undefined;
+}
+
+/**
+ * Where lengths vary, libphonenumber reads the first digits of a local number as its area code,
+ * which gives a valid number that belongs to someone else.
+ */
+function lacksAreaCode(digits: string, parsed: PhoneNumber): boolean {
+  const localNumberPattern = parsed.country && LOCAL_NUMBER_PATTERNS[parsed.country];
+  if (localNumberPattern !== undefined) {
+    return localNumberPattern.test(digits);
+  }
+  const lacksTrunkPrefix =
+    digits === parsed.nationalNumber && digits !== parsed.formatNational().replace(/\D/g, '');
+  return lacksTrunkPrefix && digits.length <= MAX_LOCAL_NUMBER_LENGTH;
+}
+
 function diagnoseNumber(digits: string, country: CountryCode | undefined): PhoneNumberError {
   switch (validatePhoneNumberLength(digits, country)) {
     case 'TOO_SHORT':
     case 'NOT_A_NUMBER':
       return 'too_short';
     case 'TOO_LONG':
-      return 'too_long';
+      // The message for `invalid` says that a foreign number needs its +.
+      return parseValidNumber(`+${digits}`) ? 'invalid' : 'too_long';
     case 'INVALID_COUNTRY':
       return digits.startsWith('+') ? 'invalid' : 'missing_country_code';
     default:
@@ -72,21 +112,23 @@ export function normalizePhoneNumber(input: string, region: string | null): Phon
   if (line.length > MAX_INPUT_LENGTH) {
     return { isValid: false, error: 'too_long' };
   }
-  const digits = toAsciiDigits(line.normalize('NFKC'))
-    .replace(/^tel:/i, '')
-    .replace(SEPARATORS, '');
+  const digits = removeFormatting(line);
   const syntaxError = findSyntaxError(digits);
   if (syntaxError !== null) {
     return { isValid: false, error: syntaxError };
   }
-  if (isEmergencyNumber(digits) || SERVICE_NUMBER.test(digits)) {
+  const country = toCountryCode(region);
+  if (isShortNumberInCountry(digits, country)) {
     return { isValid: true, phone: digits };
   }
-  const defaultCountry = toCountryCode(region);
-  const parsed = parsePhoneNumberFromString(digits, { defaultCountry, extract: false });
-  return parsed?.isValid()
-    ? { isValid: true, phone: parsed.number }
-    : { isValid: false, error: diagnoseNumber(digits, defaultCountry) };
+  // Numbers are pasted with the prefix 00 even where the international prefix is another.
+  const parsed = parseValidNumber(digits, country) ?? parseValidNumber(digits.replace(/^00/, '+'));
+  if (parsed === undefined) {
+    return { isValid: false, error: diagnoseNumber(digits, country) };
+  }
+  return lacksAreaCode(digits, parsed)
+    ? { isValid: false, error: 'too_short' }
+    : { isValid: true, phone: parsed.number };
 }
 
 /** Like `normalizePhoneNumber`, but rejects short numbers. */
