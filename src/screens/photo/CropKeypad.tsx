@@ -33,17 +33,19 @@ export function CropKeypad({ image, region, onChange }: CropKeypadProps) {
       {KEYS.map(({ adjustment, icon }) => {
         const label = t(`contacts.photo.adjustments.${adjustment}`);
         const adjustedRegion = adjustRegion(image, region, adjustment);
+        const isDisabled = adjustedRegion === null;
+        const color = isDisabled ? 'disabledText' : 'text';
         return (
           <PressTarget
             key={adjustment}
             label={label}
             repeatGroup="crop"
-            isDisabled={adjustedRegion === null}
+            isDisabled={isDisabled}
             onPress={() => onChange(adjustedRegion ?? region)}
-            style={styles.key}
+            style={[styles.key, isDisabled && styles.disabledKey]}
           >
-            <Icon name={icon} size={28} />
-            <AppText variant="caption" align="center" isBold>
+            <Icon name={icon} size={28} color={color} />
+            <AppText variant="caption" color={color} align="center" isBold>
               {label}
             </AppText>
           </PressTarget>
@@ -65,4 +67,5 @@ const useStyles = createStyleHook(({ colors, sizeScale }) => ({
     borderColor: colors.controlBorder,
     backgroundColor: colors.control,
   },
+  disabledKey: { borderColor: colors.panelBorder, backgroundColor: colors.page },
 }));
