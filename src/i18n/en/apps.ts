@@ -52,8 +52,7 @@ export const apps = {
     confirm: 'Yes',
     failedTitle: 'No other home screen was found',
     failedMessage: 'To open another app, add it to More Apps.',
-    notDefaultHint:
-      'To change that, tap the green button. Then choose Porchlight in the phone’s list.',
+    notDefaultHint: 'To change that, tap Set as home screen. Then choose Porchlight in the list.',
     leave: 'Go to standard home',
   },
   homeRole: {

@@ -1,0 +1,146 @@
+import { createApp, SAMPLE_APPS } from '../../../dev/presets/apps';
+import { NO_PIN_SETTINGS } from '../../../dev/presets/samplePin';
+import type { Scene, SceneContext } from './Scene';
+
+const NO_PIN_DATA = { settings: NO_PIN_SETTINGS };
+
+/** Taps each of `buttonNames` in order, and waits for the heading `title`. */
+async function openByButtons({ page, phone }: SceneContext, buttonNames: string[], title: string) {
+  for (const name of buttonNames) {
+    await phone.tap(page.getByRole('button', { name, exact: true }));
+  }
+  await page.getByRole('heading', { name: title, exact: true }).waitFor();
+}
+
+function openMoreApps(context: SceneContext) {
+  return openByButtons(context, [context.t('home.moreApps')], context.t('apps.moreApps.title'));
+}
+
+function openEditor(context: SceneContext) {
+  const { t } = context;
+  return openByButtons(context, [t('home.moreApps'), t('common.edit')], t('apps.editor.title'));
+}
+
+async function openSheet(context: SceneContext) {
+  await openEditor(context);
+  const tileName = context.t('apps.editor.tile.home', { label: 'Radio', number: 4 });
+  await openByButtons(context, [tileName], 'Radio');
+  // A trial click waits for the opening animation to end.
+  const replaceButton = context.page.getByRole('button', {
+    name: context.t('apps.editor.replace'),
+  });
+  await replaceButton.click({ trial: true });
+}
+
+async function openPicker(context: SceneContext) {
+  await openSheet(context);
+  await openByButtons(context, [context.t('apps.editor.replace')], context.t('apps.picker.title'));
+}
+
+async function openHomeRoleSettings({ page, phone, t }: SceneContext) {
+  await phone.tap(page.getByRole('button', { name: t('home.settings'), exact: true }));
+  await phone.tap(page.getByRole('button', { name: t('apps.homeRole.title') }));
+  await page.getByRole('heading', { name: t('apps.homeRole.title'), exact: true }).waitFor();
+}
+
+const APPS_AFTER_UNINSTALL = SAMPLE_APPS.filter(app => !['Radio', 'Books'].includes(app.label));
+
+export const appScenes: Scene[] = [
+  {
+    name: 'dock-app-removed',
+    setup: { state: { apps: APPS_AFTER_UNINSTALL } },
+    open: ({ page, t }) => page.getByText(t('apps.removed')).waitFor(),
+  },
+  {
+    name: 'app-launch-failed',
+    setup: { state: { unavailablePackages: [createApp('Radio').packageName] } },
+    open: context =>
+      openByButtons(context, ['Radio'], context.t('apps.launchFailedTitle', { label: 'Radio' })),
+  },
+  { name: 'more-apps', setup: { state: { apps: APPS_AFTER_UNINSTALL } }, open: openMoreApps },
+  { name: 'more-apps-empty', setup: { data: { appSlots: [] } }, open: openMoreApps },
+  {
+    name: 'more-apps-empty-tiles-hidden',
+    setup: { data: { appSlots: [], settings: { hidesEmptyTiles: true } } },
+    open: openMoreApps,
+  },
+  { name: 'apps-editor', setup: { data: NO_PIN_DATA }, open: openEditor },
+  { name: 'apps-editor-sheet', setup: { data: NO_PIN_DATA }, open: openSheet },
+  {
+    name: 'apps-editor-remove',
+    setup: { data: NO_PIN_DATA },
+    async open(context) {
+      await openSheet(context);
+      const title = context.t('apps.editor.removeTitle.home', { label: 'Radio' });
+      await openByButtons(context, [context.t('common.remove')], title);
+    },
+  },
+  {
+    name: 'apps-editor-page-full',
+    setup: { preset: 'large', data: NO_PIN_DATA },
+    async open(context) {
+      await openEditor(context);
+      await openByButtons(context, [context.t('common.add')], context.t('apps.editor.pageFull'));
+    },
+  },
+  { name: 'app-picker', setup: { data: NO_PIN_DATA }, open: openPicker },
+  {
+    name: 'app-picker-long-and-duplicate-labels',
+    setup: {
+      data: NO_PIN_DATA,
+      state: {
+        apps: [
+          ...SAMPLE_APPS,
+          createApp('Accessibility Sound Amplifier'),
+          { packageName: 'org.example.savings', label: 'Bank' },
+        ],
+      },
+    },
+    open: openPicker,
+  },
+  {
+    name: 'app-picker-nothing-found',
+    setup: { data: NO_PIN_DATA },
+    async open(context) {
+      const { page, t } = context;
+      await openPicker(context);
+      await page.getByRole('textbox', { name: t('common.search') }).fill('xyz');
+      await page.getByText(t('common.nothingFound')).waitFor();
+    },
+  },
+  {
+    name: 'app-picker-scan-failed',
+    setup: { data: NO_PIN_DATA, state: { isAppScanFailing: true } },
+    open: openPicker,
+  },
+  {
+    name: 'switch-home',
+    open: context =>
+      openByButtons(context, [context.t('home.switchHome')], context.t('apps.switchHome.title')),
+  },
+  {
+    name: 'switch-home-not-default',
+    setup: { state: { isDefaultHome: false } },
+    open: context =>
+      openByButtons(
+        context,
+        [context.t('home.switchHome')],
+        context.t('apps.homeRole.isNotDefault'),
+      ),
+  },
+  { name: 'home-role-held', setup: { data: NO_PIN_DATA }, open: openHomeRoleSettings },
+  {
+    name: 'home-role-release',
+    setup: { data: NO_PIN_DATA },
+    async open(context) {
+      const { t } = context;
+      await openHomeRoleSettings(context);
+      await openByButtons(context, [t('apps.homeRole.release')], t('apps.homeRole.releaseTitle'));
+    },
+  },
+  {
+    name: 'home-role-lost',
+    setup: { data: NO_PIN_DATA, state: { isDefaultHome: false } },
+    open: openHomeRoleSettings,
+  },
+];
