@@ -1,6 +1,12 @@
 import { z } from 'zod/v3';
 import { MAX_MEDICAL_NOTES_LENGTH } from '../../constants/limits';
 import {
+  BLOOD_TYPES,
+  MAX_MEDICAL_LINE_LENGTH,
+  MAX_MEDICAL_LIST_LENGTH,
+} from '../../constants/medical';
+import { createBoundedListSchema } from './boundedList';
+import {
   callableNumberSchema,
   createTextSchema,
   idSchema,
@@ -8,22 +14,30 @@ import {
   timestampSchema,
 } from './fields';
 
+const lineSchema = createTextSchema(MAX_MEDICAL_LINE_LENGTH);
+
+const itemNameSchema = lineSchema.refine(name => name.trim() !== '');
+
+const itemListSchema = createBoundedListSchema(itemNameSchema, MAX_MEDICAL_LIST_LENGTH);
+
+const multilineSchema = createTextSchema(MAX_MEDICAL_NOTES_LENGTH);
+
 export const medicalRecordSchema = z.object({
-  fullName: z.string(),
+  fullName: lineSchema,
   dateOfBirth: z.string().date().nullable(),
-  bloodType: z.enum(['A+', 'A-', 'B+', 'B-', 'AB+', 'AB-', 'O+', 'O-', 'unknown']),
-  allergies: z.array(z.string()),
+  bloodType: z.enum(BLOOD_TYPES),
+  allergies: itemListSchema,
   /** An explicit statement. Empty `allergies` alone means "not entered". */
   hasNoKnownAllergies: z.boolean(),
-  conditions: z.array(z.string()),
-  doctorName: z.string(),
+  conditions: itemListSchema,
+  doctorName: lineSchema,
   doctorPhone: z.union([z.literal(''), callableNumberSchema]),
-  insurer: z.string(),
-  policyNumber: z.string(),
-  notes: createTextSchema(MAX_MEDICAL_NOTES_LENGTH),
+  insurer: lineSchema,
+  policyNumber: lineSchema,
+  notes: multilineSchema,
   photoUri: photoFileNameSchema.nullable(),
-  homeAddress: z.string(),
-  advanceDirective: z.string(),
+  homeAddress: multilineSchema,
+  advanceDirective: multilineSchema,
   updatedAt: timestampSchema.nullable(),
 });
 
@@ -49,9 +63,9 @@ export const EMPTY_MEDICAL_RECORD: MedicalRecord = {
 
 export const medicationSchema = z.object({
   id: idSchema,
-  name: z.string().min(1),
-  dose: z.string(),
-  frequency: z.string(),
+  name: itemNameSchema,
+  dose: lineSchema,
+  frequency: lineSchema,
 });
 
 export type Medication = z.infer<typeof medicationSchema>;

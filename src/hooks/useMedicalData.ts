@@ -1,0 +1,7 @@
+import { useShallow } from 'zustand/react/shallow';
+import { selectMedicalData, type MedicalData } from '../services/medical/medicalSections';
+import { useStoredData } from './useStoredData';
+
+export function useMedicalData(): MedicalData {
+  return useStoredData(useShallow(selectMedicalData));
+}

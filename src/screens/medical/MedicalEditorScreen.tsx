@@ -1,0 +1,114 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { BigButton } from '../../components/BigButton';
+import { ErrorText } from '../../components/ErrorText';
+import { Screen } from '../../components/Screen';
+import { SectionHeading } from '../../components/SectionHeading';
+import { SwitchRow } from '../../components/SwitchRow';
+import { MAX_MEDICAL_NOTES_LENGTH } from '../../constants/limits';
+import { useServices } from '../../hooks/useServices';
+import { hasItemText } from '../../services/medical/medicalDraft';
+import { PhotoField } from '../photo/PhotoField';
+import { BloodTypeField } from './BloodTypeField';
+import { DateOfBirthField } from './DateOfBirthField';
+import { DoctorFields } from './DoctorFields';
+import { ListEditor } from './ListEditor';
+import { MedicalTextField } from './MedicalTextField';
+import { UnreadableRecordScreen } from './UnreadableRecordScreen';
+import { useMedicalForm } from './useMedicalForm';
+
+export function MedicalEditorScreen() {
+  const isLoaded = useStore(useServices().store, state => state.isLoaded);
+  // A draft of unloaded data is empty, and would overwrite the record once storage recovers.
+  return isLoaded ? <MedicalForm /> : <UnreadableRecordScreen />;
+}
+
+function MedicalForm() {
+  const { t } = useTranslation();
+  const form = useMedicalForm();
+  const { draft, errors, updateFields } = form;
+
+  return (
+    <Screen
+      title={t('medical.editor.title')}
+      subtitle={t('medical.editor.subtitle')}
+      actions={form.hasErrors && <ErrorText>{t('medical.editor.notSaved')}</ErrorText>}
+      barAction={
+        <BigButton
+          label={t('common.save')}
+          icon="check"
+          variant="primary"
+          onPress={form.saveDraft}
+        />
+      }
+    >
+      <MedicalTextField
+        form={form}
+        fieldName="fullName"
+        label={t('medical.editor.fullName')}
+        autoCapitalize="words"
+      />
+      <DateOfBirthField
+        input={draft.dateOfBirth}
+        error={errors.dateOfBirth}
+        onChange={updateFields}
+      />
+      <BloodTypeField value={draft.bloodType} onChange={updateFields} />
+
+      <ListEditor form={form} listName="allergies" />
+      {!draft.allergies.some(hasItemText) && (
+        <SwitchRow
+          title={t('medical.noKnownAllergies')}
+          detail={t('medical.editor.noKnownAllergiesHint')}
+          isOn={draft.hasNoKnownAllergies}
+          onChange={hasNoKnownAllergies => updateFields({ hasNoKnownAllergies })}
+        />
+      )}
+      <ListEditor form={form} listName="conditions" />
+      <ListEditor form={form} listName="medications" />
+      <DoctorFields form={form} />
+
+      <SectionHeading>{t('medical.editor.insurance')}</SectionHeading>
+      <MedicalTextField
+        form={form}
+        fieldName="insurer"
+        label={t('medical.sections.insurer')}
+        autoCapitalize="words"
+      />
+      <MedicalTextField
+        form={form}
+        fieldName="policyNumber"
+        label={t('medical.sections.policyNumber')}
+        autoCapitalize="characters"
+      />
+
+      <SectionHeading>{t('medical.editor.other')}</SectionHeading>
+      <MedicalTextField
+        form={form}
+        fieldName="advanceDirective"
+        label={t('medical.sections.advanceDirective')}
+        hint={t('medical.editor.directiveHint')}
+        multiline
+      />
+      <MedicalTextField
+        form={form}
+        fieldName="notes"
+        label={t('medical.sections.notes')}
+        hint={t('medical.editor.notesHint', { maximum: MAX_MEDICAL_NOTES_LENGTH })}
+        multiline
+      />
+      <MedicalTextField
+        form={form}
+        fieldName="homeAddress"
+        label={t('medical.sections.homeAddress')}
+        autoCapitalize="words"
+        multiline
+      />
+      <PhotoField
+        photoUri={draft.photoUri}
+        hint={t('medical.editor.photoHint')}
+        onChange={photoUri => updateFields({ photoUri })}
+      />
+    </Screen>
+  );
+}

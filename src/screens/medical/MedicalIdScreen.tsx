@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { BigButton } from '../../components/BigButton';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useIsSetupLocked } from '../../hooks/useIsSetupLocked';
+import { useMedicalData } from '../../hooks/useMedicalData';
+import { useRegion } from '../../hooks/useRegion';
+import { useServices } from '../../hooks/useServices';
+import {
+  buildMedicalSections,
+  hasMedicalDetails,
+  type MedicalSectionId,
+} from '../../services/medical/medicalSections';
+import { MedicalIdHeader } from './MedicalIdHeader';
+import { MedicalSectionCard } from './MedicalSectionCard';
+import { UnreadableRecordScreen } from './UnreadableRecordScreen';
+
+const HEADER_SECTION_IDS: MedicalSectionId[] = ['fullName', 'dateOfBirth'];
+
+export function MedicalIdScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isLoaded = useStore(useServices().store, state => state.isLoaded);
+  const isSetupLocked = useIsSetupLocked();
+  const data = useMedicalData();
+  const dateFormatter = useDateFormatter();
+  const region = useRegion();
+  const sections = useMemo(
+    () => buildMedicalSections(data, { t, dateFormatter, region }),
+    [data, t, dateFormatter, region],
+  );
+
+  if (!isLoaded) {
+    return <UnreadableRecordScreen />;
+  }
+  const editButton = (
+    <BigButton
+      label={t('common.edit')}
+      icon={isSetupLocked ? 'lock' : 'pencil'}
+      onPress={() => navigation.navigate('MedicalEditor')}
+    />
+  );
+  return (
+    <Screen barAction={editButton}>
+      <MedicalIdHeader record={data.medicalRecord} />
+      {!hasMedicalDetails(data) && !data.isDamaged && (
+        <EmptyState
+          icon="clipboard-text-outline"
+          title={t('medical.empty')}
+          message={t('medical.emptyHint')}
+        />
+      )}
+      {sections
+        .filter(section => !HEADER_SECTION_IDS.includes(section.id))
+        .map(section => (
+          <MedicalSectionCard key={section.id} section={section} />
+        ))}
+    </Screen>
+  );
+}
