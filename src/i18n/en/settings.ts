@@ -1,1 +1,88 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  followPhone: 'Same as the phone',
+  sections: {
+    safety: 'Safety',
+    homeScreen: 'Home screen',
+    medicalId: 'Medical ID',
+    protection: 'PIN and backup',
+    general: 'General',
+  },
+  safetyCheck: { title: 'Safety check', detail: 'Will SOS get through?' },
+  sos: { title: 'SOS', detail: 'Who is told, and how' },
+  location: { title: 'Location sharing', detail: 'Who can find the phone' },
+  people: { title: 'People', detail: 'Photos and numbers' },
+  apps: { title: 'Apps', detail: 'Home and More Apps' },
+  homeRole: {
+    title: 'Home key',
+    isDefault: 'Opens Porchlight',
+    isNotDefault: 'Opens another home screen',
+  },
+  hideEmptyTiles: { title: 'Hide empty tiles', detail: 'Faces grow to fill Home' },
+  switchHomePin: {
+    title: 'Ask for the PIN before Switch Home',
+    needsPin: 'Works once a PIN is set',
+  },
+  medicalEditor: { detail: 'Allergies, medications' },
+  medicalExport: {
+    title: 'Export Medical ID',
+    detail: 'Share it as plain text',
+    emptyTitle: 'There is nothing to export',
+    emptyMessage: 'Fill in Medical ID first.',
+    failedTitle: 'Medical ID was not shared',
+    failedMessage: 'This phone has no app that can share text. Install an email or notes app.',
+  },
+  lockScreen: {
+    title: 'Medical ID on the lock screen',
+    detail: 'Anyone can read it without unlocking',
+    confirmTitle: 'Show it on the lock screen?',
+    confirmMessage:
+      'A notification opens Medical ID for anyone who holds the phone, with its notes and emergency contacts. The address, insurer and policy number stay hidden.',
+    confirm: 'Show it',
+    blockedTitle: 'Notifications are off',
+    blockedMessage: 'Medical ID cannot appear on the lock screen until they are allowed.',
+    allow: 'Allow',
+  },
+  saveBackup: { detail: 'All set-up in one file' },
+  restoreBackup: { detail: 'From a saved file' },
+  display: {
+    title: 'Display and speech',
+    detail: 'Text size, colours, voice',
+    textSize: 'Text size',
+    textScales: { large: 'Large', extraLarge: 'Extra large' },
+    palette: 'Colours',
+    palettes: { dark: 'Dark', light: 'Light' },
+    speech: 'Speech',
+    speakButtons: 'Speak button names',
+    speakButtonsDetail: 'Says each one as it is pressed',
+  },
+  language: { title: 'Language', label: 'For screens, speech and the texts that are sent' },
+  region: { title: 'Phone region', unknown: 'Not known', loading: 'Loading countries' },
+  about: {
+    title: 'About Porchlight',
+    detail: 'Privacy and licences',
+    version: 'Version {{version}}',
+    topics: {
+      stored: {
+        title: 'What is stored',
+        text: 'People, photos, apps, settings, Medical ID, and recent SOS alerts and locations sent. They are kept on this phone, and left out of Android’s cloud backup.',
+      },
+      sent: {
+        title: 'What leaves the phone',
+        text: 'Only the calls and texts that you make or set up, and the backups and Medical ID text that you save or share. Porchlight has no account, no adverts and no internet access. Texts are not encrypted, and your network may charge for them.',
+      },
+      limits: {
+        title: 'In an emergency',
+        text: 'SOS needs a charged phone with a signal. It tells the people you chose, and does not replace the emergency services.',
+      },
+      translations: {
+        title: 'Translations',
+        text: 'Languages other than English are model-translated: an AI model wrote them, and they may contain mistakes.',
+      },
+    },
+  },
+  licenses: {
+    title: 'Licences',
+    introduction: 'Porchlight is free software under the MIT licence. It is built on these works.',
+  },
+} as const;

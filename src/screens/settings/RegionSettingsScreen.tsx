@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '../../components/Icon';
+import { PressableRow } from '../../components/PressableRow';
+import { ProgressRow } from '../../components/ProgressRow';
+import { joinRowLabel, RowText } from '../../components/RowText';
+import { SearchScreen } from '../../components/SearchScreen';
+import { TARGET_SIZES } from '../../constants/touch';
+import { useDeviceStatus } from '../../hooks/useDeviceStatus';
+import { listRegions, REGION_CODES } from '../../utils/regions';
+import { useRegionNames } from './useRegionNames';
+import { useSetting } from './useSetting';
+
+/** Common abbreviations that are neither an ISO code nor part of the name. */
+const SEARCH_ALIASES: Record<string, string> = { AE: 'UAE', GB: 'UK', US: 'USA' };
+
+interface RegionChoice {
+  /** `null` follows the phone. */
+  code: string | null;
+  title: string;
+  detail?: string;
+}
+
+function getChoiceKey({ code }: RegionChoice): string {
+  return String(code);
+}
+
+function getSearchText({ code, title, detail }: RegionChoice): string {
+  return code === null ? title : [title, detail, code, SEARCH_ALIASES[code]].join(' ');
+}
+
+export function RegionSettingsScreen() {
+  const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
+  const [regionOverride, saveRegionOverride] = useSetting('regionOverride');
+  const deviceRegion = useDeviceStatus(status => status.region);
+  const names = useRegionNames(REGION_CODES);
+
+  const choices = useMemo((): RegionChoice[] => {
+    if (names === null) {
+      return [];
+    }
+    const regions = listRegions(names, i18n.language).map(({ code, name, callingCode }) => ({
+      code,
+      title: name,
+      detail: callingCode,
+    }));
+    const deviceRegionName = regions.find(({ code }) => code === deviceRegion)?.title;
+    return [
+      {
+        code: null,
+        title: t('settings.followPhone'),
+        detail: deviceRegionName ?? t('settings.region.unknown'),
+      },
+      ...regions.filter(({ code }) => code === regionOverride),
+      ...regions.filter(({ code }) => code !== regionOverride),
+    ];
+  }, [names, i18n.language, deviceRegion, regionOverride, t]);
+
+  const renderChoice = useCallback(
+    ({ code, title, detail }: RegionChoice) => {
+      const isChecked = code === regionOverride;
+      async function selectRegion(): Promise<void> {
+        if (await saveRegionOverride(code)) {
+          navigation.goBack();
+        }
+      }
+      return (
+        <PressableRow
+          role="radio"
+          label={joinRowLabel(title, detail)}
+          isChecked={isChecked}
+          onPress={selectRegion}
+        >
+          <Icon
+            name={isChecked ? 'check-circle' : 'circle-outline'}
+            color={isChecked ? 'accentText' : 'text'}
+          />
+          <RowText title={title} detail={detail} />
+        </PressableRow>
+      );
+    },
+    [regionOverride, saveRegionOverride, navigation],
+  );
+
+  return (
+    <SearchScreen
+      title={t('settings.region.title')}
+      items={choices}
+      getKey={getChoiceKey}
+      getSearchText={getSearchText}
+      renderItem={renderChoice}
+      minRowHeight={TARGET_SIZES.regular}
+      emptyState={<ProgressRow title={t('settings.region.loading')} />}
+    />
+  );
+}

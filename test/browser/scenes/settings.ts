@@ -1,0 +1,113 @@
+import { NO_PIN_SETTINGS } from '../../../dev/presets/samplePin';
+import { BACKUP_FIXTURE_TEXT } from '../../support/backupFixture';
+import type { Scene, SceneContext } from './Scene';
+
+const NO_PIN = { data: { settings: NO_PIN_SETTINGS } };
+
+async function openSettings({ page, phone, t }: SceneContext): Promise<void> {
+  await phone.tap(page.getByRole('button', { name: t('home.settings'), exact: true }));
+  await page.getByRole('heading', { name: t('settings.title'), exact: true }).waitFor();
+}
+
+/** Opens the screen whose heading is also the title of its row in Settings. */
+async function openSubscreen(context: SceneContext, title: string): Promise<void> {
+  const { page, phone } = context;
+  await openSettings(context);
+  await phone.tap(page.getByRole('button', { name: `${title}, ` }));
+  await page.getByRole('heading', { name: title, exact: true }).waitFor();
+}
+
+async function openBackupFile(context: SceneContext, text: string): Promise<void> {
+  const { page, phone, t } = context;
+  await openSubscreen(context, t('backup.restore.title'));
+  await phone.answerPrompt('openDocument', text);
+  await phone.tap(page.getByRole('button', { name: t('backup.restore.choose') }));
+}
+
+export const settingsScenes: Scene[] = [
+  { name: 'settings', setup: NO_PIN, open: openSettings },
+  ...(['display', 'language', 'about'] as const).map((topic): Scene => ({
+    name: `settings-${topic}`,
+    setup: NO_PIN,
+    open: context => openSubscreen(context, context.t(`settings.${topic}.title`)),
+  })),
+  {
+    name: 'settings-region',
+    setup: NO_PIN,
+    async open(context) {
+      await openSubscreen(context, context.t('settings.region.title'));
+      await context.page.getByRole('radio', { checked: true }).waitFor();
+    },
+  },
+  {
+    name: 'settings-licenses',
+    setup: NO_PIN,
+    async open(context) {
+      const { page, phone, t } = context;
+      await openSubscreen(context, t('settings.about.title'));
+      await phone.tap(page.getByRole('button', { name: t('settings.licenses.title') }));
+      await page.getByRole('heading', { name: 'MIT License' }).waitFor();
+    },
+  },
+  {
+    name: 'settings-lock-screen-dialog',
+    setup: NO_PIN,
+    async open(context) {
+      const { page, phone, t } = context;
+      await openSettings(context);
+      await phone.tap(page.getByRole('switch', { name: t('settings.lockScreen.title') }));
+      await page.getByRole('alertdialog').waitFor();
+    },
+  },
+  {
+    name: 'settings-lock-screen-blocked',
+    setup: {
+      data: { settings: { ...NO_PIN_SETTINGS, showsMedicalIdOnLockScreen: true } },
+      state: { permissions: { notifications: false } },
+    },
+    async open(context) {
+      const { page, t } = context;
+      await openSettings(context);
+      await page
+        .getByRole('button', { name: t('settings.lockScreen.allow'), exact: true })
+        .scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'backup-save',
+    setup: NO_PIN,
+    open: context => openSubscreen(context, context.t('backup.save.title')),
+  },
+  {
+    name: 'backup-restore',
+    setup: NO_PIN,
+    open: context => openSubscreen(context, context.t('backup.restore.title')),
+  },
+  {
+    name: 'backup-preview',
+    setup: NO_PIN,
+    async open(context) {
+      const { page, t } = context;
+      await openBackupFile(context, BACKUP_FIXTURE_TEXT);
+      await page.getByRole('heading', { name: t('backup.preview.title') }).waitFor();
+    },
+  },
+  {
+    name: 'backup-replace-dialog',
+    setup: NO_PIN,
+    async open(context) {
+      const { page, phone, t } = context;
+      await openBackupFile(context, BACKUP_FIXTURE_TEXT);
+      await phone.tap(page.getByRole('button', { name: t('backup.restore.action'), exact: true }));
+      await page.getByRole('alertdialog').waitFor();
+    },
+  },
+  {
+    name: 'backup-refused-dialog',
+    setup: NO_PIN,
+    async open(context) {
+      await openBackupFile(context, BACKUP_FIXTURE_TEXT.replace('"O-"', '"Z"'));
+      await context.page.getByRole('alertdialog').waitFor();
+    },
+  },
+];
