@@ -8,10 +8,10 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { PressTarget } from './PressTarget';
 
-interface StatusPillProps {
+export interface StatusPillProps {
   label: string;
   icon: IconName;
-  color: Extract<ColorName, 'accentText' | 'warningText' | 'errorText'>;
+  color?: Extract<ColorName, 'accentText' | 'warningText' | 'errorText'>;
   onPress(): unknown;
 }
 
@@ -19,7 +19,7 @@ interface StatusPillProps {
 export const StatusPill = memo(function StatusPillView({
   label,
   icon,
-  color,
+  color = 'warningText',
   onPress,
 }: StatusPillProps) {
   const { colors } = useTheme();

@@ -26,7 +26,7 @@ export function SettingsGuideScreen({ route }: ScreenProps<{ guideName: Settings
   const deviceStatus = useDeviceStatus(status => status);
   const [hasOpenedSettings, setHasOpenedSettings] = useState(false);
   const guide = getSettingsGuide(guideName, deviceStatus);
-  const hasFailedAttempt = hasOpenedSettings && !guide.isComplete;
+  const hasFailedAttempt = hasOpenedSettings && guide.isComplete === false;
 
   useAnnouncement(hasFailedAttempt ? t('permissions.incompleteTitle') : null);
   useEffect(() => {

@@ -2,13 +2,15 @@ import type { DeviceStatus } from '../../device/DeviceStatus';
 import type { PermissionName } from '../../device/Permissions';
 import type { SystemSettingsPage } from '../../device/SystemControl';
 import type { en } from '../../i18n/en';
+import { findBatteryManager, type BatteryManagerName } from './batteryManagers';
 
 /** From Android 15, the SMS permissions of a sideloaded app are restricted settings. */
 const RESTRICTED_SMS_API_LEVEL = 35;
 
 type StepName = keyof typeof en.permissions.steps;
 
-export type SettingsGuideName = PermissionName | 'preciseLocation' | 'backgroundUsage';
+export type SettingsGuideName =
+  PermissionName | 'preciseLocation' | 'backgroundUsage' | 'batteryManager';
 
 /** Instructions for a change that only the user can make, in the system settings. */
 export interface SettingsGuide {
@@ -16,7 +18,8 @@ export interface SettingsGuide {
   stepNames: StepName[];
   /** Steps for a phone that refuses `stepNames` as a restricted setting. */
   restrictedStepNames?: StepName[];
-  isComplete: boolean;
+  /** `null` if the app cannot read the setting. */
+  isComplete: boolean | null;
 }
 
 const PERMISSION_STEP_NAMES: Record<PermissionName, StepName[]> = {
@@ -29,6 +32,23 @@ const PERMISSION_STEP_NAMES: Record<PermissionName, StepName[]> = {
   notifications: ['enableNotifications', 'enableSharingChannel'],
   camera: ['tapPermissions', 'tapCamera', 'chooseAllow'],
 };
+
+const BATTERY_MANAGER_STEP_NAMES: Record<BatteryManagerName, StepName[]> = {
+  samsung: ['tapBattery', 'chooseUnrestricted', 'openUsageLimits', 'removeFromSleepingApps'],
+  xiaomi: ['enableAutostart', 'chooseNoRestrictions', 'allowSmsWithoutPrompt'],
+  huawei: ['openAppLaunch', 'disableAutomaticLaunch', 'enableManualLaunch'],
+  oppo: ['tapBattery', 'enableBackgroundActivity', 'allowSmsWithoutPrompt'],
+  vivo: ['tapBattery', 'allowBackgroundPower', 'enableAutostart'],
+};
+
+function getBatteryManagerGuide({ manufacturer }: DeviceStatus): SettingsGuide {
+  const batteryManager = findBatteryManager(manufacturer);
+  return {
+    page: 'app_details',
+    stepNames: batteryManager ? BATTERY_MANAGER_STEP_NAMES[batteryManager] : [],
+    isComplete: null,
+  };
+}
 
 function getPermissionGuide(name: PermissionName, status: DeviceStatus): SettingsGuide {
   const canBeRestricted =
@@ -57,6 +77,8 @@ export function getSettingsGuide(name: SettingsGuideName, status: DeviceStatus):
         stepNames: ['tapBattery', 'chooseUnrestricted'],
         isComplete: !status.isBackgroundRestricted,
       };
+    case 'batteryManager':
+      return getBatteryManagerGuide(status);
     default:
       return getPermissionGuide(name, status);
   }

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { PermissionName } from '../device/Permissions';
+import type { FindingName } from '../services/safety/findings';
+import { listMissingPermissions } from '../services/sharing/sharingPermissions';
+import { useDialogs } from './useDialogs';
+import { useEnableRinger } from './useEnableRinger';
+import { useOpenSystemSettings } from './useOpenSystemSettings';
+import { useRequestHomeRole } from './useRequestHomeRole';
+import { useRequestPermission } from './useRequestPermission';
+import { useServices } from './useServices';
+import { useShowSettingsGuide } from './useShowSettingsGuide';
+
+/** Returns the action of each finding's button. */
+export function useRemedies(): Record<FindingName, () => unknown> {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { store, deviceStatus } = useServices();
+  const { showMessage } = useDialogs();
+  const enableRinger = useEnableRinger();
+  const openSystemSettings = useOpenSystemSettings();
+  const requestHomeRole = useRequestHomeRole();
+  const requestPermission = useRequestPermission();
+  const showSettingsGuide = useShowSettingsGuide();
+
+  /** Stops at the first refusal, or once the user has left the screen. */
+  async function requestPermissions(names: PermissionName[]): Promise<void> {
+    for (const name of names) {
+      if (!(await requestPermission(name)) || !navigation.isFocused()) {
+        return;
+      }
+    }
+  }
+
+  /** Both permissions share one dialog, but Android grants each only when it is requested. */
+  function requestSmsPermissions(): Promise<void> {
+    const { supportsIncomingSms } = deviceStatus.getState();
+    return requestPermissions(supportsIncomingSms ? ['sendSms', 'receiveSms'] : ['sendSms']);
+  }
+
+  /** A request counts approximate location as granted, even when Android shows no dialog. */
+  async function requestPreciseLocation(): Promise<void> {
+    await requestPermission('location');
+    if (!deviceStatus.getState().isLocationPrecise && navigation.isFocused()) {
+      await showSettingsGuide('preciseLocation');
+    }
+  }
+
+  async function retryStorage(failure: 'storageUnreadable' | 'storageUnwritable'): Promise<void> {
+    if (!(await store.synchronize())) {
+      await showMessage({
+        title: t(`safety.${failure}Title`),
+        message: t(`safety.${failure}Message`),
+      });
+    }
+  }
+
+  return {
+    storageUnreadable: () => retryStorage('storageUnreadable'),
+    noRecipients: () => navigation.navigate('SosSettings'),
+    noReachableRecipients: () => navigation.navigate('SosSettings'),
+    airplaneMode: () => openSystemSettings('airplane_mode'),
+    noSim: () => openSystemSettings('mobile_network'),
+    smsDenied: requestSmsPermissions,
+    phoneDenied: () => requestPermission('phone'),
+    noSignal: () => openSystemSettings('mobile_network'),
+    sosSmsRejected: () => navigation.navigate('TestSos'),
+    homeRoleLost: requestHomeRole,
+    locationDenied: () => requestPermission('location'),
+    locationOff: () => openSystemSettings('location'),
+    locationApproximate: requestPreciseLocation,
+    backgroundRestricted: () => showSettingsGuide('backgroundUsage'),
+    storageUnwritable: () => retryStorage('storageUnwritable'),
+    sharingSuspended: () =>
+      requestPermissions(listMissingPermissions(store.getData(), deviceStatus.getState())),
+    backgroundLocationDenied: () => requestPermission('backgroundLocation'),
+    incomingSmsDenied: () => requestPermission('receiveSms'),
+    notificationsBlocked: () => requestPermission('notifications'),
+    batterySaver: () => openSystemSettings('battery_saver'),
+    batteryOptimized: () => openSystemSettings('battery_exemption'),
+    selectedSimMissing: () => navigation.navigate('SimChoice'),
+    damagedRecords: () => navigation.navigate('DamagedRecords'),
+    requestsUnsupported: () => navigation.navigate('LocationSettings'),
+    ringerOff: enableRinger,
+    emergencyNumbersOnly: () => navigation.navigate('SosSettings'),
+    batteryManager: () => showSettingsGuide('batteryManager'),
+  };
+}

@@ -1,0 +1,21 @@
+import type { SosRecipient } from '../../storage/records/sos';
+import { isShortNumber } from '../../utils/phoneNumber';
+import type { SosTargets } from '../sos/sosRecipients';
+import type { SafetyContext } from './safetyContext';
+
+type TestSosAction = 'smsAndCall' | 'sms' | 'call' | 'none';
+
+/** A test never dials an emergency or service number. */
+export function getTestSosAction(targets: SosTargets, recipient: SosRecipient): TestSosAction {
+  const isCalled = targets.callRecipients.includes(recipient) && !isShortNumber(recipient.phone);
+  if (targets.smsRecipients.includes(recipient)) {
+    return isCalled ? 'smsAndCall' : 'sms';
+  }
+  return isCalled ? 'call' : 'none';
+}
+
+export function canSendTestSos(context: SafetyContext): boolean {
+  return context.reachableRecipients.some(
+    recipient => getTestSosAction(context, recipient) !== 'none',
+  );
+}

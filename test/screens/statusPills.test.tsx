@@ -1,0 +1,105 @@
+import { act, renderHook, screen } from '@testing-library/react-native';
+import { SIGNAL_OUTAGE_DELAY_MS } from '../../src/hooks/useHasSignalOutage';
+import { useHomePills } from '../../src/hooks/useHomePills';
+import { ServicesContext } from '../../src/hooks/useServices';
+import { updateSettings } from '../../src/services/settingsUpdates';
+import { FINDING_SETUPS } from '../support/findingSetups';
+import { renderApp } from '../support/renderApp';
+import { startPhone } from '../support/startPhone';
+
+const RINGER_PILL = 'Sound is off. Turn it on';
+const SIGNAL_PILL = 'The phone has no signal';
+
+function queryButton(name) {
+  return screen.queryByRole('button', { name });
+}
+
+test('the pill of an empty start leads to the Safety check', async () => {
+  const phone = await renderApp({ preset: 'fresh', data: { settings: { firstRunDone: true } } });
+
+  await phone.tap(queryButton('SOS has no one to alert yet'));
+
+  expect(screen.getByRole('heading', { name: 'Safety check' })).toBeOnTheScreen();
+});
+
+test('one tap on the pill restores the ringer', async () => {
+  const phone = await renderApp(FINDING_SETUPS.ringerOff);
+
+  await phone.tap(queryButton(RINGER_PILL));
+
+  expect(phone.getState().isRingerOff).toBe(false);
+  expect(queryButton(RINGER_PILL)).toBeNull();
+});
+
+test('under Do Not Disturb, the ringer pill leads to the sound settings', async () => {
+  const phone = await renderApp({ state: { isRingerOff: true, isDoNotDisturbOn: true } });
+
+  await phone.tap(queryButton(RINGER_PILL));
+  await phone.tap(queryButton('Open settings'));
+
+  expect(phone.getSurface()).toEqual({ kind: 'settings', page: 'sound' });
+});
+
+test('the battery pill goes when charging starts', async () => {
+  const phone = await renderApp({ state: { batteryPercent: 12 } });
+  expect(queryButton(/^Battery low/)).toBeOnTheScreen();
+
+  await phone.set({ isCharging: true });
+
+  expect(queryButton(/^Battery low/)).toBeNull();
+});
+
+test('a lasting loss of signal shows a pill until the signal returns', async () => {
+  const phone = await renderApp(FINDING_SETUPS.noSignal);
+
+  await phone.advanceTime(SIGNAL_OUTAGE_DELAY_MS);
+  expect(queryButton(SIGNAL_PILL)).toBeOnTheScreen();
+  await phone.set({ signal: true });
+
+  expect(queryButton(SIGNAL_PILL)).toBeNull();
+});
+
+describe('render count', () => {
+  async function renderPillsHook(setup) {
+    const phone = await startPhone(setup, { wrapTask: async task => await act(task) });
+    const hookSpy = jest.fn(useHomePills);
+    renderHook(hookSpy, {
+      wrapper: ({ children }) => (
+        <ServicesContext value={phone.getServices()}>{children}</ServicesContext>
+      ),
+    });
+    hookSpy.mockClear();
+    return { phone, hookSpy };
+  }
+
+  test.each([
+    [80, 79, 0],
+    [21, 20, 1],
+    [15, 14, 0],
+  ])('a battery level from %i to %i causes %i renders', async (from, to, expectedCount) => {
+    const { phone, hookSpy } = await renderPillsHook({ state: { batteryPercent: from } });
+
+    await phone.set({ batteryPercent: to });
+
+    expect(hookSpy).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  test('a brief loss of signal causes no render', async () => {
+    const { phone, hookSpy } = await renderPillsHook({});
+
+    await phone.set({ signal: false });
+    await phone.advanceTime(SIGNAL_OUTAGE_DELAY_MS - 1);
+    await phone.set({ signal: true });
+    await phone.advanceTime(SIGNAL_OUTAGE_DELAY_MS);
+
+    expect(hookSpy).not.toHaveBeenCalled();
+  });
+
+  test('an unrelated write causes no render', async () => {
+    const { phone, hookSpy } = await renderPillsHook(FINDING_SETUPS.locationOff);
+
+    await act(() => phone.getServices().store.commit(updateSettings({ keyword: 'FIND' })));
+
+    expect(hookSpy).not.toHaveBeenCalled();
+  });
+});

@@ -1,0 +1,75 @@
+import { SIM_PATCHES } from '../../dev/phone/PhoneConfig';
+import type { PhoneSetup } from '../../dev/presets/createInitialState';
+import { ANNA } from '../../dev/presets/people';
+import { NO_PIN_SETTINGS } from '../../dev/presets/samplePin';
+import type { FindingName } from '../../src/services/safety/findings';
+import type { AutoShare } from '../../src/storage/records/sharing';
+
+const SMS_ONLY_RECIPIENT = {
+  id: 'sos-anna',
+  contactId: ANNA.id,
+  phone: ANNA.phone,
+  order: 0,
+  sendSms: true,
+  call: false,
+};
+
+const EMERGENCY_RECIPIENT = {
+  id: 'sos-911',
+  contactId: null,
+  phone: '911',
+  order: 1,
+  sendSms: false,
+  call: true,
+};
+
+export const ANNA_AND_EMERGENCY_RECIPIENTS = [SMS_ONLY_RECIPIENT, EMERGENCY_RECIPIENT];
+
+export const MORNING_SCHEDULE: AutoShare = {
+  id: 'morning',
+  contactIds: [ANNA.id],
+  intervalMinutes: 60,
+  activeFrom: '08:00',
+  activeTo: '12:00',
+  enabled: true,
+  lastSentAt: null,
+};
+
+/** Each changes the sample household so that it has exactly that finding. */
+export const FINDING_SETUPS = {
+  storageUnreadable: { state: { isStorageReadFailing: true } },
+  noRecipients: { data: { sosRecipients: [] } },
+  noReachableRecipients: {
+    data: { sosRecipients: [SMS_ONLY_RECIPIENT], sosSettings: { mode: 'call' } },
+  },
+  airplaneMode: { state: { isAirplaneModeOn: true } },
+  noSim: { state: SIM_PATCHES.none },
+  smsDenied: { state: { permissions: { sendSms: false, receiveSms: false } } },
+  phoneDenied: { state: { permissions: { phone: false } } },
+  noSignal: { state: { signal: false } },
+  homeRoleLost: { state: { isDefaultHome: false } },
+  locationDenied: { state: { permissions: { location: false } } },
+  locationOff: { state: { locationOn: false } },
+  locationApproximate: { state: { isLocationPrecise: false } },
+  backgroundRestricted: { state: { isBackgroundRestricted: true, isBatteryExempt: false } },
+  sharingSuspended: {
+    data: { sharingState: { isSuspended: true } },
+    state: { permissions: { notifications: false, backgroundLocation: false } },
+  },
+  backgroundLocationDenied: { state: { permissions: { backgroundLocation: false } } },
+  incomingSmsDenied: { state: { permissions: { receiveSms: false } } },
+  notificationsBlocked: { state: { permissions: { notifications: false } } },
+  batterySaver: { state: { isPowerSaveBlockingLocation: true } },
+  batteryOptimized: { state: { isBatteryExempt: false } },
+  selectedSimMissing: { data: { settings: { simSubscriptionId: 7 } } },
+  damagedRecords: { storage: { medications: '[{"id":"warfarin","name":' } },
+  requestsUnsupported: { state: { supportsIncomingSms: false } },
+  ringerOff: { state: { isRingerOff: true } },
+  emergencyNumbersOnly: { data: { sosRecipients: [EMERGENCY_RECIPIENT] } },
+  batteryManager: { state: { manufacturer: 'samsung' } },
+} satisfies Partial<Record<FindingName, PhoneSetup>>;
+
+export function removeSetupPin(setup: PhoneSetup = {}): PhoneSetup {
+  const settings = { ...setup.data?.settings, ...NO_PIN_SETTINGS };
+  return { ...setup, data: { ...setup.data, settings } };
+}
