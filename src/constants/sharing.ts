@@ -22,3 +22,10 @@ export const LOW_BATTERY_RETRY_DELAYS_MS = { inService: 5 * MINUTE_MS, noService
 
 export const BATTERY_POLL_INTERVALS_MS = { normal: 30 * MINUTE_MS, frequent: 10 * MINUTE_MS };
 export const FREQUENT_BATTERY_POLL_PERCENT = 30;
+
+/** An open preview locates again after this long, so that Send never uses an old position. */
+export const PREVIEW_FIX_MAX_AGE_MS = 2 * MINUTE_MS;
+
+export const DEFAULT_SCHEDULE_INTERVAL_MINUTES = 60;
+export const DEFAULT_SCHEDULE_WINDOW = { activeFrom: '08:00', activeTo: '20:00' };
+export const ALL_DAY_WINDOW = { activeFrom: '00:00', activeTo: '00:00' };

@@ -5,7 +5,7 @@ import { countCharacters, normalizeLine } from '../../utils/text';
 export type KeywordError = 'empty' | 'too_long' | 'has_digit';
 
 export function normalizeKeyword(text: string): string {
-  return normalizeLine(text).toUpperCase();
+  return normalizeLine(text.toUpperCase());
 }
 
 export function matchesKeyword(body: string, keyword: string): boolean {

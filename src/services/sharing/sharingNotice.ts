@@ -1,6 +1,6 @@
 import type { NotificationContent } from '../../device/Notifications';
 import type { ServiceContext } from '../ServiceContext';
-import { listSharingRecipients } from './sharingRecipients';
+import { joinNames, listSharingRecipients } from './sharingRecipients';
 
 /** Keeps the persistent notice current: it names everyone who can get the position. */
 export function startSharingNoticeSync({
@@ -11,10 +11,10 @@ export function startSharingNoticeSync({
 }: ServiceContext): void {
   let publishedKey: string | undefined;
 
-  function buildNotice(names: string[]): NotificationContent {
+  function buildNotice(names: string): NotificationContent {
     return {
       title: i18n.t('location.notice.title'),
-      body: i18n.t('location.notice.body', { names: names.join(', ') }),
+      body: i18n.t('location.notice.body', { names }),
     };
   }
 
@@ -22,12 +22,12 @@ export function startSharingNoticeSync({
     const { data, isLoaded } = store.getState();
     const status = deviceStatus.getState();
     const recipients = data.sharingState.isSuspended ? [] : listSharingRecipients(data, status);
-    const names = recipients.map(({ name }) => name);
+    const names = joinNames(recipients);
     // Android drops a notice that is posted while blocked, so a new grant must post it again.
     const key = JSON.stringify([names, i18n.language, status.permissions.notifications]);
     if (isLoaded && key !== publishedKey) {
       publishedKey = key;
-      device.notifications.setSharingNotice(names.length > 0 ? buildNotice(names) : null);
+      device.notifications.setSharingNotice(recipients.length > 0 ? buildNotice(names) : null);
     }
   }
 

@@ -16,6 +16,10 @@ export interface SharingRecipient {
   receivesLowBatteryAlert: boolean;
 }
 
+export function joinNames(people: { name: string }[]): string {
+  return people.map(({ name }) => name).join(', ');
+}
+
 /** Returns everyone who can get the position under `config`, once for each phone number. */
 export function listSharingRecipients(
   config: SharingConfig,

@@ -1,10 +1,9 @@
 import type { Clock } from '../../device/Clock';
 import type { AutoShare, TrustedRequester } from '../../storage/records/sharing';
 import type { DataUpdate } from '../../storage/store';
+import type { ScheduleDraft } from './sharingDrafts';
 import { retainPhones } from './sharingStateUpdates';
 import { skipCurrentSlots } from './slotClaims';
-
-export type ScheduleDraft = Omit<AutoShare, 'lastSentAt'>;
 
 function upsertRecord<Item extends { id: string }>(records: Item[], record: Item): Item[] {
   return records.some(({ id }) => id === record.id)

@@ -17,7 +17,6 @@ export const trustedRequesterSchema = z.object({
   name: personNameSchema,
   phone: e164Schema,
   enabled: z.boolean(),
-  lastRequestAt: timestampSchema.nullish(),
 });
 
 export type TrustedRequester = z.infer<typeof trustedRequesterSchema>;

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Paragraph } from '../../components/Paragraph';
+import { Screen } from '../../components/Screen';
+import { SectionHeading } from '../../components/SectionHeading';
+import { useRegion } from '../../hooks/useRegion';
+import { useStoredData } from '../../hooks/useStoredData';
+import { formatPhoneNumber } from '../../utils/phoneNumber';
+import type { ScreenProps } from '../navigation/RouteDefinition';
+import { NumberedSteps } from '../safety/NumberedSteps';
+import { RequestTestProgress } from './RequestTestProgress';
+import { RequestTestResult } from './RequestTestResult';
+import type { LocationRouteParams } from './routes';
+import { SharingWarning } from './SharingWarning';
+
+const RCS_STEP_NAMES = ['openMessages', 'openSettings', 'turnOff'] as const;
+
+export function RequestTestScreen({ route }: ScreenProps<LocationRouteParams['RequestTest']>) {
+  const { t } = useTranslation();
+  const region = useRegion();
+  const keyword = useStoredData(data => data.settings.keyword);
+  const requester = useStoredData(data =>
+    data.trustedRequesters.find(({ id }) => id === route.params.requesterId),
+  );
+  const lastRequest = useStoredData(
+    data => requester && data.sharingState.lastRequestByPhone[requester.phone],
+  );
+  const [requestBeforeTest] = useState(lastRequest);
+  if (requester === undefined) {
+    return <Screen title={t('contacts.action.removedTitle')} />;
+  }
+
+  const { name, phone } = requester;
+  const hasRequestArrived = lastRequest !== requestBeforeTest;
+  const sendStep = t('location.test.sendStep', {
+    name,
+    keyword,
+    number: formatPhoneNumber(phone, region),
+  });
+  return (
+    <Screen title={t('location.test.title', { name })}>
+      <SharingWarning />
+      {hasRequestArrived ? (
+        <RequestTestResult phone={phone} />
+      ) : (
+        <>
+          <Paragraph variant="body" color="text">
+            {sendStep}
+          </Paragraph>
+          <RequestTestProgress requester={requester} lastRequest={lastRequest} />
+          <SectionHeading>{t('location.test.rcsHeading')}</SectionHeading>
+          <Paragraph>{t('location.test.rcsExplanation')}</Paragraph>
+          <NumberedSteps
+            steps={RCS_STEP_NAMES.map(stepName => t(`location.test.rcsSteps.${stepName}`))}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}
