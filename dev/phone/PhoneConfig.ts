@@ -28,6 +28,8 @@ export interface PhoneConfig extends Omit<
   timeZone: string;
   /** How late the alarm fires. */
   alarmDelayMs: number;
+  /** When Android restarts a killed foreground service. `null`: never, as on some makers' phones. */
+  serviceRestartDelayMs: number | null;
 
   signal: boolean;
   radioFaults: RadioFault[];
@@ -116,6 +118,7 @@ export const DEFAULT_CONFIG: PhoneConfig = {
   manufacturer: 'Simulated',
   appVersion: '1.0.0',
   alarmDelayMs: 0,
+  serviceRestartDelayMs: null,
 
   ...SIM_PATCHES.single,
   signal: true,

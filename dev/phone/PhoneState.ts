@@ -29,10 +29,10 @@ export interface PhoneState extends PhoneConfig {
   /** Monotonic time. */
   bootedAt: number;
 
-  /** The trigger time held by Android, which forgets it on a reboot. */
+  /** A reboot clears Android's alarm, and Kotlin's boot receiver restores it from this copy. */
   alarmTime: number | null;
-  /** Kotlin's persisted flag, without which a boot or clock broadcast does not start JS. */
-  hasStoredAlarm: boolean;
+  /** Monotonic times of the SMS parts that count towards Android's sending limit. */
+  recentPartTimes: number[];
   incomingFilter: string[];
 
   notificationLabels: NotificationLabels | null;
@@ -59,7 +59,7 @@ export function createPhoneState(monotonicTime: number): PhoneState {
     bootCount: 1,
     bootedAt: monotonicTime - HOUR_MS,
     alarmTime: null,
-    hasStoredAlarm: false,
+    recentPartTimes: [],
     incomingFilter: [],
     notificationLabels: null,
     sharingNotice: null,

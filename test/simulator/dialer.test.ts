@@ -51,7 +51,7 @@ test('the dialer of a background app that is not the default home is dropped sil
   expect(phone.getSurface()).toEqual({ kind: 'standardHome' });
 });
 
-test('call states are not reported without the phone permission', async () => {
+test('the call state is hidden without the phone permission', async () => {
   const { phone, device } = await startBarePhone({ state: { permissions: { phone: false } } });
   const handler = jest.fn();
   device.dialer.onCallStateChange(handler);
@@ -59,6 +59,7 @@ test('call states are not reported without the phone permission', async () => {
   await phone.receiveCall(ANNA.phone);
 
   expect(handler).not.toHaveBeenCalled();
+  expect(device.dialer.getCallState()).toBe('idle');
 });
 
 test('a call outlives the process that placed it', async () => {

@@ -90,3 +90,28 @@ test('a reboot restarts the uptime under a new boot count', async () => {
 
   expect(phone.getDevice().clock.getUptime()).toEqual({ bootCount: 2, elapsedMs: 0 });
 });
+
+describe('on a phone that restarts killed services', () => {
+  const setup = { state: { serviceRestartDelayMs: 1000 } };
+
+  test('a message that was being handled is delivered again', async () => {
+    const { phone, device, handleIncoming } = await startBarePhone(setup);
+    handleIncoming.mockImplementationOnce(() => sleep(device.clock, MINUTE_MS));
+    device.sms.setIncomingFilter(['5550101']);
+    await phone.receiveText(ANNA.phone, 'where');
+
+    await phone.kill();
+    await phone.advanceTime(1000);
+
+    expect(handleIncoming).toHaveBeenCalledTimes(2);
+  });
+
+  test('an idle process stays dead', async () => {
+    const { phone } = await startBarePhone(setup);
+
+    await phone.kill();
+    await phone.advanceTime(MINUTE_MS);
+
+    expect(phone.isProcessRunning()).toBe(false);
+  });
+});

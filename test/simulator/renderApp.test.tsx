@@ -21,3 +21,12 @@ test('a kill unmounts the app, and reopening mounts it again', async () => {
   await phone.openApp();
   expect(queryMedicalIdButton()).toBeOnTheScreen();
 });
+
+test('consecutive taps are not treated as a tremor bounce', async () => {
+  const phone = await renderApp();
+
+  await phone.tap(screen.getByRole('button', { name: 'Medical ID' }));
+  await phone.tap(screen.getByRole('button', { name: 'Back' }));
+
+  expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
+});

@@ -41,7 +41,7 @@ export function createDialer(system: PhoneSystem, process: AppProcess): Dialer {
         surfaces.showSurface({ kind: 'call' });
       }
     },
-    getCallState: calls.getCallState,
+    getCallState: () => (calls.canAppReadCallState() ? calls.getCallState() : 'idle'),
     onCallStateChange: process.callStateChange.subscribe,
   };
 }

@@ -22,7 +22,7 @@ export function createAlarmManager(
   let cancelTimer: Unsubscribe | undefined;
 
   function sendBroadcast(reason: WakeReason): void {
-    if (state.getState().hasStoredAlarm) {
+    if (state.getState().alarmTime !== null) {
       processes.runHeadlessTask(process => process.wake.emit(reason));
     }
   }
@@ -41,7 +41,7 @@ export function createAlarmManager(
   }
 
   function setAlarm(alarmTime: number | null): void {
-    state.setState({ alarmTime, hasStoredAlarm: alarmTime !== null });
+    state.setState({ alarmTime });
     rescheduleAlarm();
   }
 

@@ -18,8 +18,8 @@ export function createCallManager(kernel: Kernel, surfaces: SurfaceStack) {
   function setCall(call: ActiveCall | null): void {
     const previousCallState = getCallState();
     state.setState({ call });
-    if (getCallState() !== previousCallState) {
-      reportCallState();
+    if (getCallState() !== previousCallState && canAppReadCallState()) {
+      kernel.getProcess()?.callStateChange.emit(getCallState());
     }
     if (call === null) {
       surfaces.closeSurfaces('call');
@@ -28,11 +28,9 @@ export function createCallManager(kernel: Kernel, surfaces: SurfaceStack) {
     }
   }
 
-  function reportCallState(): void {
+  function canAppReadCallState(): boolean {
     const { permissions, apiLevel } = state.getState();
-    if (permissions.phone || apiLevel < 31) {
-      kernel.getProcess()?.callStateChange.emit(getCallState());
-    }
+    return permissions.phone || apiLevel < 31;
   }
 
   function scheduleTransition(delayMs: number | null, transition: () => void): void {
@@ -88,5 +86,10 @@ export function createCallManager(kernel: Kernel, surfaces: SurfaceStack) {
     }
   }
 
-  return { getCallState, placeCall, receiveCall, pressCallButton, endCall };
+  // A call that continues from before a page reload has lost its timer.
+  if (getCallState() === 'offhook') {
+    scheduleTransition(state.getState().callDurationMs, endCall);
+  }
+
+  return { getCallState, canAppReadCallState, placeCall, receiveCall, pressCallButton, endCall };
 }

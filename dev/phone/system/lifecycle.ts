@@ -15,21 +15,22 @@ export function killApp({ processes, surfaces, navigation }: PhoneSystem): void 
 export function rebootPhone(system: PhoneSystem): void {
   const { state, scheduler, processes, surfaces, calls, alarms } = system;
   processes.killProcess();
+  processes.cancelServiceRestart();
   surfaces.replaceSurfaces([{ kind: 'screenOff' }]);
   calls.endCall();
   state.setState(({ bootCount }) => ({
     bootCount: bootCount + 1,
     bootedAt: scheduler.getTime(),
-    alarmTime: null,
+    recentPartTimes: [],
     lastKnownFix: null,
   }));
-  alarms.rescheduleAlarm();
   alarms.sendBroadcast('boot');
 }
 
 /** "Clear storage" in the app's system settings. Saved documents and the history remain. */
 export function clearAppData(system: PhoneSystem): void {
   killApp(system);
+  system.processes.cancelServiceRestart();
   system.alarms.setAlarm(null);
   system.state.setState({
     storage: {},

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '../../../src/constants/time';
 import type { Device } from '../../../src/device/Device';
+import type { Unsubscribe } from '../../../src/device/Unsubscribe';
 import type { Services } from '../../../src/services/createServices';
 import { NO_PROCESS, type ForegroundJob, type RunningApp } from '../RuntimeState';
 import { createAppProcess, type AppProcess } from './appProcess';
@@ -8,25 +9,33 @@ import type { Kernel } from './kernel';
 /** A job that runs for longer continues without the foreground service and its wake lock. */
 const JOB_TIMEOUT_MS = 35 * MINUTE_MS;
 
+/** Delivers an event to `process`, and returns the promises of its handlers. */
+type HeadlessTask = (process: AppProcess) => Promise<void>[];
+
 export interface ProcessManager {
   /** Starts the process if it is dead. */
   ensureRunning(): RunningApp;
+  /** A running foreground service restarts after `serviceRestartDelayMs`. */
   killProcess(): void;
+  cancelServiceRestart(): void;
   /** Calls `job` synchronously, and runs the foreground service until it settles. */
   runForegroundJob<Result>(
     kind: ForegroundJob['kind'],
     job: () => Promise<Result>,
   ): Promise<Result>;
-  /** Starts the process if necessary, and calls `deliverEvent` once its services are ready. */
-  runHeadlessTask(deliverEvent: (process: AppProcess) => Promise<void>[]): void;
+  /** Starts the process if necessary, and calls `task` once its services are ready. */
+  runHeadlessTask(task: HeadlessTask): void;
 }
 
 export function createProcessManager(
-  { runtime, scheduler, getProcess }: Kernel,
+  { state, runtime, scheduler, getProcess }: Kernel,
   createDevice: (process: AppProcess) => Device,
   createServices: (device: Device) => Promise<Services>,
 ): ProcessManager {
   let processCount = 0;
+  /** Android redelivers every task since the service started, including the finished ones. */
+  let serviceTasks: HeadlessTask[] = [];
+  let cancelRestartTimer: Unsubscribe | undefined;
 
   function startProcess(): RunningApp {
     processCount += 1;
@@ -42,15 +51,20 @@ export function createProcessManager(
     return runtime.getState().app ?? startProcess();
   }
 
+  function getJobs(): ForegroundJob[] {
+    return runtime.getState().foregroundJobs;
+  }
+
   function releaseService(job: ForegroundJob): void {
-    runtime.setState(({ foregroundJobs }) => ({
-      foregroundJobs: foregroundJobs.filter(other => other !== job),
-    }));
+    runtime.setState({ foregroundJobs: getJobs().filter(other => other !== job) });
+    if (getJobs().length === 0) {
+      serviceTasks = [];
+    }
   }
 
   async function runForegroundJob<Result>(kind: ForegroundJob['kind'], job: () => Promise<Result>) {
     const entry = { kind, isStartedInForeground: runtime.getState().isForeground };
-    runtime.setState(({ foregroundJobs }) => ({ foregroundJobs: foregroundJobs.concat(entry) }));
+    runtime.setState({ foregroundJobs: getJobs().concat(entry) });
     const cancelTimeout = scheduler.schedule(JOB_TIMEOUT_MS, () => releaseService(entry));
     try {
       return await job();
@@ -60,19 +74,35 @@ export function createProcessManager(
     }
   }
 
-  return {
-    ensureRunning,
-    killProcess() {
-      getProcess()?.markDead();
-      runtime.setState(NO_PROCESS);
-    },
-    runForegroundJob,
-    runHeadlessTask(deliverEvent) {
-      const { process, services } = ensureRunning();
-      runForegroundJob('wake', async () => {
-        await Promise.allSettled([services]);
-        await Promise.allSettled(deliverEvent(process));
-      });
-    },
-  };
+  function runHeadlessTask(task: HeadlessTask): void {
+    const { process, services } = ensureRunning();
+    serviceTasks.push(task);
+    runForegroundJob('wake', async () => {
+      await Promise.allSettled([services]);
+      await Promise.allSettled(task(process));
+    });
+  }
+
+  function restartService(redeliveredTasks: HeadlessTask[]): void {
+    // A redelivered job has no handler in the new process, and only starts it.
+    runHeadlessTask(() => []);
+    redeliveredTasks.forEach(runHeadlessTask);
+  }
+
+  function cancelServiceRestart(): void {
+    cancelRestartTimer?.();
+  }
+
+  function killProcess(): void {
+    const { serviceRestartDelayMs } = state.getState();
+    const tasks = serviceTasks.splice(0);
+    if (serviceRestartDelayMs !== null && getJobs().length > 0) {
+      cancelServiceRestart();
+      cancelRestartTimer = scheduler.schedule(serviceRestartDelayMs, () => restartService(tasks));
+    }
+    getProcess()?.markDead();
+    runtime.setState(NO_PROCESS);
+  }
+
+  return { ensureRunning, killProcess, cancelServiceRestart, runForegroundJob, runHeadlessTask };
 }

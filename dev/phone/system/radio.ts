@@ -20,17 +20,18 @@ export function hasCellService({ signal, isAirplaneModeOn, simCards }: PhoneStat
 
 export function createRadio(kernel: Kernel, processes: ProcessManager): Radio {
   const { state, scheduler } = kernel;
-  /** Android counts every part that passes its limit, whether or not the network then takes it. */
-  let recentPartTimes: number[] = [];
 
+  /** Android counts every part within its limit, whether or not the network then accepts it. */
   function reserveParts(partCount: number): boolean {
     const now = scheduler.getTime();
-    const { bootedAt } = state.getState();
-    recentPartTimes = recentPartTimes.filter(time => time > Math.max(bootedAt, now - MINUTE_MS));
-    if (recentPartTimes.length + partCount > MAX_PARTS_PER_MINUTE) {
+    const recentPartTimes = state
+      .getState()
+      .recentPartTimes.filter(time => time > now - MINUTE_MS)
+      .concat(Array<number>(partCount).fill(now));
+    if (recentPartTimes.length > MAX_PARTS_PER_MINUTE) {
       return false;
     }
-    recentPartTimes.push(...Array<number>(partCount).fill(now));
+    state.setState({ recentPartTimes });
     return true;
   }
 

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '../../../src/constants/time';
+import { MINUTE_MS, SECOND_MS } from '../../../src/constants/time';
 import type { PhonePatch } from '../../phone/PhoneConfig';
 import { ConfigSwitch } from '../controls/ConfigSwitch';
 import { InputField } from '../controls/InputField';
@@ -19,6 +19,16 @@ const CALL_PATCHES: Record<string, PhonePatch> = {
   'Last until ended': { callStartDelayMs: 0, callDurationMs: null },
   'Last 10 seconds': { callStartDelayMs: 0, callDurationMs: 10 * SECOND_MS },
   'Never start': { callStartDelayMs: null },
+};
+
+const SERVICE_PATCHES: Record<string, PhonePatch> = {
+  'Stays dead': { serviceRestartDelayMs: null },
+  'Restarts after 1 s': { serviceRestartDelayMs: SECOND_MS },
+};
+
+const ALARM_PATCHES: Record<string, PhonePatch> = {
+  'On time': { alarmDelayMs: 0 },
+  '10 minutes late': { alarmDelayMs: 10 * MINUTE_MS },
 };
 
 const LOCALE_PATCHES: Record<string, PhonePatch> = {
@@ -70,6 +80,10 @@ export function HardwareControls() {
       <ConfigSwitch field="isRingerOff" />
       <ConfigSwitch field="isDoNotDisturbOn" />
       <ConfigSwitch field="isStorageWriteFailing" />
+      <div className="field-row">
+        <PatchSelect label="A killed service" patchesByOption={SERVICE_PATCHES} />
+        <PatchSelect label="Alarms" patchesByOption={ALARM_PATCHES} />
+      </div>
     </>
   );
 }

@@ -31,7 +31,7 @@ function describeMessage(message: IncomingMessage | OutgoingText) {
   if ('channel' in message) {
     return message.channel === 'sms'
       ? { className: 'own', status: 'SMS' }
-      : { className: 'own lost', status: 'RCS chat: Android never shows it to the app' };
+      : { className: 'own lost', status: 'RCS chat: it never reaches the app' };
   }
   switch (message.outcome) {
     case 'sent':

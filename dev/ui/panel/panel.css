@@ -221,3 +221,17 @@
     width: calc(100% - 16px);
   }
 }
+
+@media (max-width: 400px) {
+  .panel {
+    font-size: 14px;
+
+    .button-row {
+      gap: 6px;
+    }
+  }
+
+  .card {
+    padding: 12px;
+  }
+}
