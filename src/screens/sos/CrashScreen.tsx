@@ -1,3 +1,71 @@
-export function CrashScreen(_props: { onRestart(): void }) {
-  return null;
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BigButton } from '../../components/BigButton';
+import { Question } from '../../components/Question';
+import { ScrollArea } from '../../components/ScrollArea';
+import { RADII } from '../../constants/theme';
+import { useBackKey } from '../../hooks/useBackKey';
+import { useSosStatusRequest } from '../../hooks/useSosStatusRequest';
+import { useStoredData } from '../../hooks/useStoredData';
+import { getCurrentEvent, getSosActivity } from '../../services/sos/eventQueries';
+import { SosHoldLayout } from './SosHoldLayout';
+import { SosStatusView } from './SosStatusView';
+
+/** Replaces the navigator after a render error. */
+export function CrashScreen({ onRestart }: { onRestart(): void }) {
+  const { t } = useTranslation();
+  const event = useStoredData(getCurrentEvent);
+  const activity = getSosActivity(event);
+  const [isStatusRequested, setIsStatusRequested] = useState(activity === 'running');
+  const isStatusOpen = isStatusRequested && event !== undefined;
+
+  function openStatus(): void {
+    setIsStatusRequested(true);
+  }
+
+  function closeStatus(): void {
+    setIsStatusRequested(false);
+  }
+
+  useSosStatusRequest(openStatus);
+  useBackKey(isStatusOpen ? closeStatus : onRestart);
+
+  const restartButton = (
+    <BigButton
+      label={t('sos.crash.restart')}
+      variant="primary"
+      style={styles.restart}
+      onPress={onRestart}
+    />
+  );
+  return (
+    <>
+      {/* Stays mounted under the status, to receive the release of the finger that opened it. */}
+      <View aria-hidden={isStatusOpen} collapsable={false} style={styles.fill}>
+        <SosHoldLayout sideButton={restartButton}>
+          <ScrollArea>
+            <Question
+              icon="restart-alert"
+              title={t('sos.crash.title')}
+              explanation={t('sos.crash.message')}
+            />
+            {activity !== 'idle' && (
+              <BigButton label={t('sos.crash.showStatus')} variant="danger" onPress={openStatus} />
+            )}
+          </ScrollArea>
+        </SosHoldLayout>
+      </View>
+      {isStatusOpen && (
+        <View style={StyleSheet.absoluteFill}>
+          <SosStatusView event={event} onBack={closeStatus} />
+        </View>
+      )}
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  restart: { flexGrow: 1, borderRadius: RADII.dock },
+});

@@ -4,7 +4,7 @@ import { getEmergencyNumber, isEmergencyNumber } from '../../utils/emergencyNumb
 import type { ServiceContext } from '../ServiceContext';
 import { selectSubscriptionId } from '../sms/simSelection';
 import { getDialLimit } from './eventLifecycle';
-import { getNextCallPhone, isSendingFirstAlerts, listCalls, listMessages } from './eventQueries';
+import { getNextCallPhone, isSendingFirstAlerts, listCalls } from './eventQueries';
 import type { EventRepository } from './eventRepository';
 import {
   endLadder,
@@ -15,6 +15,7 @@ import {
   recordDialOutcome,
   setDialLimit,
 } from './ladderUpdates';
+import { isSmsDenied } from './statusWarnings';
 
 export interface CallLadder {
   /** Follows the line's state, and places the next automatic call if it is due. */
@@ -55,7 +56,7 @@ export function createCallLadder(
 
   function callNext(event: SosEvent): void {
     const phone = getNextCallPhone(event);
-    if (phone !== undefined && !event.isStopped) {
+    if (phone !== undefined) {
       dialNumber(event, phone, 1);
     }
   }
@@ -73,14 +74,6 @@ export function createCallLadder(
     return transition === null ? event : followCallState(events.update(event, transition));
   }
 
-  function isSmsDenied(event: SosEvent): boolean {
-    const { sendSms } = deviceStatus.getState().permissions;
-    return listMessages(event, 'alert').some(
-      ({ outcome, failureReason }) =>
-        outcome !== 'sent' && (!sendSms || failureReason === 'permission_denied'),
-    );
-  }
-
   function enableCalls(event: SosEvent): SosEvent {
     const { ladder, isTest } = event;
     const dialLimit = getDialLimit(store.getData().sosSettings, ladder.phones.length, isTest);
@@ -90,7 +83,7 @@ export function createCallLadder(
   function placeDueCall(previousEvent: SosEvent): void {
     const event = followCallState(previousEvent);
     const { phase } = event.ladder;
-    if (phase === 'waiting' && isSmsDenied(event)) {
+    if (phase === 'waiting' && isSmsDenied(event, deviceStatus.getState())) {
       callNextOrEnd(enableCalls(event));
     } else if (phase === 'waiting' && !isSendingFirstAlerts(event)) {
       callNextOrEnd(event);

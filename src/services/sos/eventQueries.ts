@@ -1,5 +1,6 @@
 import type { SosCall, SosEvent, SosSms } from '../../storage/records/sosEvent';
 import type { StoredData } from '../../storage/tables';
+import { isEmergencyNumber } from '../../utils/emergencyNumbers';
 
 /** `retrying`: the SOS has ended, but a message is still due. */
 export type SosActivity = 'running' | 'retrying' | 'idle';
@@ -32,8 +33,16 @@ export function getCurrentCall(event: SosEvent): SosCall | undefined {
   return event.ladder.currentPhone === null ? undefined : listCalls(event).pop();
 }
 
-export function getNextCallPhone({ ladder }: SosEvent): string | undefined {
-  return ladder.phones[ladder.dialCount % ladder.phones.length];
+export function isOnEmergencyCall({ ladder: { phase, currentPhone } }: SosEvent): boolean {
+  return phase === 'in_call' && currentPhone !== null && isEmergencyNumber(currentPhone);
+}
+
+/** Returns `undefined` if there is nobody to call, or no call may be placed. */
+export function getNextCallPhone(event: SosEvent): string | undefined {
+  const { phones, dialCount } = event.ladder;
+  return event.isStopped || isOnEmergencyCall(event)
+    ? undefined
+    : phones[dialCount % phones.length];
 }
 
 export function hasRecipients(event: SosEvent): boolean {
@@ -72,6 +81,12 @@ export function listReportedMessages(event: SosEvent): SosSms[] {
   return listMessages(event, event.isStopped && !event.isTest ? 'all_clear' : 'alert');
 }
 
+/** The latest call to each number, except the one that the headline reports. */
+export function listReportedCalls(event: SosEvent): SosCall[] {
+  const latestCalls = new Map(listCalls(event).map(call => [call.phone, call]));
+  return [...latestCalls.values()].filter(call => call !== getCurrentCall(event));
+}
+
 export function canRetryMessage({ isStopped }: SosEvent, { kind, outcome }: SosSms): boolean {
   const isUnsuccessful = outcome === 'failed' || outcome === 'unconfirmed';
   return isUnsuccessful && kind === (isStopped ? 'all_clear' : 'alert');
@@ -88,4 +103,8 @@ export function isAlerting(event: SosEvent | undefined): boolean {
 
 export function isCountingDown(data: Pick<StoredData, 'sosEvents'>): boolean {
   return getCurrentEvent(data)?.ladder.phase === 'countdown';
+}
+
+export function isSosRunning(data: Pick<StoredData, 'sosEvents'>): boolean {
+  return getSosActivity(getCurrentEvent(data)) === 'running';
 }

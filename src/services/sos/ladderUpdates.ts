@@ -8,7 +8,7 @@ import {
 import type { CallState } from '../../device/Dialer';
 import type { CallLadderState, SosCall, SosEvent } from '../../storage/records/sosEvent';
 import { isEmergencyNumber } from '../../utils/emergencyNumbers';
-import { getCurrentCall, listCalls } from './eventQueries';
+import { getCurrentCall, isOnEmergencyCall, listCalls } from './eventQueries';
 import type { EventUpdate } from './eventRepository';
 
 /** The age at which the ladder's phase times out, or `Infinity`. */
@@ -33,6 +33,12 @@ export function hasPhaseTimedOut(event: SosEvent): boolean {
 
 export function hasAutomaticCallsLeft({ ladder }: SosEvent): boolean {
   return ladder.dialCount < ladder.dialLimit;
+}
+
+/** Whether a follow-up call is placed when the current phase times out. */
+export function canStopCalls(event: SosEvent): boolean {
+  const { phase } = event.ladder;
+  return (phase === 'dialing' || phase === 'countdown') && hasAutomaticCallsLeft(event);
 }
 
 function enterPhase(
@@ -106,10 +112,6 @@ function recordOwnCallStart(event: SosEvent): SosEvent {
 
 function recordOtherCallStart(event: SosEvent): SosEvent {
   return { ...event, ladder: cancelFollowUpCalls(enterPhase(event, 'in_call')) };
-}
-
-export function isOnEmergencyCall({ ladder: { phase, currentPhone } }: SosEvent): boolean {
-  return phase === 'in_call' && currentPhone !== null && isEmergencyNumber(currentPhone);
 }
 
 /** Returns the transition that `callState` and the event's age require, if there is one. */

@@ -4,6 +4,9 @@ import type { LocationFix } from '../../device/LocationSource';
 import type { SosSms } from '../../storage/records/sosEvent';
 import { getFixTextValues } from '../../utils/fixText';
 
+/** Has the longest coordinates, so that the preview does not understate the part count. */
+const EXAMPLE_POSITION = { lat: -17.53733, lng: -149.56649, accuracyM: 120 };
+
 export interface MessageContent {
   kind: SosSms['kind'];
   isTest: boolean;
@@ -32,4 +35,9 @@ export function buildMessageBody(t: TFunction, clock: Clock, content: MessageCon
     case 'all_clear':
       return t('sosAlert.allClear');
   }
+}
+
+export function buildAlertPreview(t: TFunction, clock: Clock, template: string): string {
+  const fix = { ...EXAMPLE_POSITION, lastKnown: false, measuredAt: clock.getTime() };
+  return buildMessageBody(t, clock, { kind: 'alert', isTest: false, template, fix });
 }

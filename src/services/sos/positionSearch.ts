@@ -1,15 +1,11 @@
-import { LAST_KNOWN_FIX_MAX_AGE_MS, LOCATION_FIX_TIMEOUT_MS } from '../../constants/limits';
+import { LAST_KNOWN_FIX_MAX_AGE_MS } from '../../constants/limits';
 import { SEARCH_RESULT_MAX_AGE_MS } from '../../constants/sos';
-import { SECOND_MS } from '../../constants/time';
 import type { Device } from '../../device/Device';
 import type { LocationFix } from '../../device/LocationSource';
 import type { SosEvent } from '../../storage/records/sosEvent';
-import { withTimeout } from '../../utils/timers';
+import { findLocationFix } from '../sharing/locationFix';
 import { toAgeMs, toWallClockTime } from './eventAge';
 import type { EventUpdate } from './eventRepository';
-
-/** Longer than the source's own timeout, so it applies only if the source itself hangs. */
-const SOURCE_TIMEOUT_MS = LOCATION_FIX_TIMEOUT_MS + SECOND_MS;
 
 /** Unlike a promise it is readable synchronously, so that a ready position costs no delay. */
 export interface PositionSearch {
@@ -17,18 +13,9 @@ export interface PositionSearch {
   fix: LocationFix | null;
 }
 
-async function findFix({ clock, location }: Device): Promise<LocationFix | null> {
-  try {
-    const fix = location.getFix(LOCATION_FIX_TIMEOUT_MS);
-    return await withTimeout(clock, fix, SOURCE_TIMEOUT_MS, null);
-  } catch {
-    return null;
-  }
-}
-
 export function startPositionSearch(device: Device, onFinish: () => void): PositionSearch {
   const search: PositionSearch = { isFinished: false, fix: null };
-  findFix(device).then(fix => {
+  findLocationFix(device).then(fix => {
     search.isFinished = true;
     search.fix = fix;
     onFinish();

@@ -25,7 +25,9 @@ export function createStatusAnnouncer(context: ServiceContext): (event: SosEvent
     }
     const number = getEmergencyNumber(getRegion());
     const needsOtherHelp = event.state === 'failed' && !event.isTest;
+    const repliedPhones = event.isStopped ? [] : event.repliedPhones;
     return [
+      ...repliedPhones.map(phone => t('sos.status.replied', { name: getName({ phone }) })),
       getHeadline(event, { t, getName }),
       event.state === 'sending' ? undefined : getMessageTally(event, t),
       needsOtherHelp ? t('sos.speech.emergencyHint', { number: [...number].join(' ') }) : undefined,

@@ -35,16 +35,12 @@ function describeCalling(event: SosEvent, { t, getName }: StatusWording, seconds
   return t(usesDialer ? 'sos.headline.dialer' : 'sos.headline.calling', { name: getName(call) });
 }
 
-function describeEnding(event: SosEvent, { t, getName }: StatusWording): string {
-  const [repliedPhone] = event.repliedPhones;
+function describeEnding(event: SosEvent, t: TFunction): string {
   if (event.isStopped) {
     return t(event.isTest ? 'sos.headline.testEnded' : 'sos.headline.stopped');
   }
   if (!hasRecipients(event)) {
     return t('sos.headline.nobody');
-  }
-  if (repliedPhone !== undefined) {
-    return t('sos.headline.replied', { name: getName({ phone: repliedPhone }) });
   }
   if (listMessages(event, 'alert').some(({ outcome }) => outcome === 'sent')) {
     return t('sos.headline.sent');
@@ -72,7 +68,7 @@ export function getHeadline(
       return describeCalling(event, wording, countdownSeconds);
     case 'done':
     case 'failed':
-      return describeEnding(event, wording);
+      return describeEnding(event, wording.t);
   }
 }
 

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/Screen';
+import { useStoredData } from '../../hooks/useStoredData';
+import { getCurrentEvent } from '../../services/sos/eventQueries';
+import { SosStatusView } from './SosStatusView';
+
+export function SosStatusScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const event = useStoredData(getCurrentEvent);
+
+  // An event that began while storage was unreadable is replaced when the data loads.
+  if (event === undefined) {
+    return <Screen title={t('sos.headline.ended')} subtitle={t('sos.status.holdAgain')} />;
+  }
+  return (
+    <SosStatusView
+      event={event}
+      onBack={navigation.goBack}
+      onOpenMedicalId={() => navigation.navigate('MedicalId')}
+    />
+  );
+}
