@@ -24,6 +24,8 @@ export interface LauncherRole {
   requestReturnShortcut(label: string): Promise<boolean>;
   /** Lists the launcher activities of other packages, unsorted. Rejects if the scan fails. */
   listApps(): Promise<LaunchableApp[]>;
+  /** Like `listApps`, for `packageNames` only, and so much faster. */
+  listPackageApps(packageNames: string[]): Promise<LaunchableApp[]>;
   getPackageState(packageName: string): Promise<PackageState>;
   /** Falls back to the package's first activity if `activityName` is gone. `false` on failure. */
   launchApp(packageName: string, activityName: string): Promise<boolean>;

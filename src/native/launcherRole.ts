@@ -26,6 +26,7 @@ export function createLauncherRole(clock: Clock): LauncherRole {
     openStandardHome: () => NativeLauncher.openStandardHome(),
     requestReturnShortcut: label => NativeLauncher.requestReturnShortcut(label),
     listApps: () => NativeLauncher.listApps(),
+    listPackageApps: packageNames => NativeLauncher.listPackageApps(packageNames),
     getPackageState: packageName => NativeLauncher.getPackageState(packageName),
     launchApp: (packageName, activityName) => NativeLauncher.launchApp(packageName, activityName),
     onAppsChange: handler => toUnsubscribe(NativeLauncher.onAppsChange(handler)),

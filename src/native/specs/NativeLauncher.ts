@@ -16,6 +16,7 @@ export interface Spec extends TurboModule {
   openStandardHome(): Promise<boolean>;
   requestReturnShortcut(label: string): Promise<boolean>;
   listApps(): Promise<NativeApp[]>;
+  listPackageApps(packageNames: string[]): Promise<NativeApp[]>;
   getPackageState(packageName: string): Promise<'available' | 'unavailable' | 'uninstalled'>;
   launchApp(packageName: string, activityName: string): Promise<boolean>;
   readonly onAppsChange: CodegenTypes.EventEmitter<void>;
