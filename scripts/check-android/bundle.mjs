@@ -1,0 +1,56 @@
+import { statSync } from 'node:fs';
+import path from 'node:path';
+import { runCommand, runNodeScript } from './commands.mjs';
+import { listFiles, readText, SOURCE_DIRECTORY } from './files.mjs';
+
+const BYTECODE_TARGET_MB = 4.2;
+const FORBIDDEN_SOURCE_PATTERN = /^(dev|test)\/|node_modules\/(react-native-web|react-dom)\//;
+const KEEP_FILE = `${SOURCE_DIRECTORY}/release/res/raw/app_porchlight_keep.xml`;
+const HERMESC_DIRECTORIES = { darwin: 'osx-bin', linux: 'linux64-bin', win32: 'win64-bin' };
+
+function findForbiddenSources(sourceMapFile) {
+  return JSON.parse(readText(sourceMapFile))
+    .sources.map(source => path.relative('.', source))
+    .filter(source => FORBIDDEN_SOURCE_PATTERN.test(source))
+    .map(source => `${source} is in the Android bundle`);
+}
+
+/** Android loads fonts from assets/fonts, so any font that Metro emits is a duplicate. */
+function findDuplicateFonts(assetDirectory) {
+  return listFiles(assetDirectory, '.ttf')
+    .map(file => `@raw/${path.parse(file).name}`)
+    .filter(resource => !readText(KEEP_FILE).includes(resource))
+    .map(resource => `${resource} is not discarded in ${KEEP_FILE}`);
+}
+
+function compileBytecode(bundleFile) {
+  const bytecodeFile = `${bundleFile}.hbc`;
+  const hermesc = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORIES[process.platform]}/hermesc`;
+  runCommand(hermesc, [
+    '-w',
+    '-O',
+    '-emit-binary',
+    '-output-source-map',
+    `-out=${bytecodeFile}`,
+    bundleFile,
+  ]);
+  return bytecodeFile;
+}
+
+export function checkBundle(outputDirectory) {
+  const bundleFile = path.join(outputDirectory, 'index.android.bundle');
+  const sourceMapFile = `${bundleFile}.map`;
+  runNodeScript('react-native/cli.js', [
+    'bundle',
+    '--platform=android',
+    '--dev=false',
+    '--minify=false',
+    '--entry-file=index.js',
+    `--bundle-output=${bundleFile}`,
+    `--sourcemap-output=${sourceMapFile}`,
+    `--assets-dest=${outputDirectory}`,
+  ]);
+  const sizeMb = statSync(compileBytecode(bundleFile)).size / 1e6;
+  console.log(`Hermes bytecode: ${sizeMb.toFixed(2)} MB (target ${BYTECODE_TARGET_MB} MB)`);
+  return [...findForbiddenSources(sourceMapFile), ...findDuplicateFonts(outputDirectory)];
+}
