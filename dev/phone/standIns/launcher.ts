@@ -69,6 +69,8 @@ export function createLauncherRole(system: PhoneSystem, process: AppProcess): La
       }
       return listLaunchableApps(state.getState());
     },
+    listPackageApps: async packageNames =>
+      listLaunchableApps(state.getState()).filter(app => packageNames.includes(app.packageName)),
     async getPackageState(packageName) {
       const { apps, unavailablePackages } = state.getState();
       if (!apps.some(app => app.packageName === packageName)) {

@@ -56,7 +56,7 @@ export const apps = {
     leave: 'Go to standard home',
   },
   homeRole: {
-    title: 'Home screen',
+    title: 'Home key',
     isDefault: 'Porchlight is your home screen',
     isDefaultDetail: 'The Home key always leads to your people and SOS.',
     isNotDefault: 'Porchlight is not your home screen',
@@ -73,7 +73,7 @@ export const apps = {
     chooserFailedMessage: 'In the phone’s Settings, open Apps, then Default apps, then Home app.',
   },
   shortcut: {
-    label: 'Porchlight',
+    label: 'Back to Porchlight',
     add: 'Add the shortcut',
     hint: 'A shortcut on the standard home leads back here. Add it before you set Porchlight as the home screen.',
     failedTitle: 'The shortcut could not be added',

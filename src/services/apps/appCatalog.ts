@@ -8,6 +8,7 @@ export interface AppCatalogState {
   scanStatus: 'pending' | 'succeeded' | 'failed';
   /** The result of the last successful scan, unsorted. */
   apps: LaunchableApp[];
+  /** Until a scan succeeds, it holds only the dock's apps. */
   appsByPackage: AppsByPackage;
   /** Confirmed by the package manager: absence from a scan alone does not mean uninstalled. */
   uninstalledPackages: string[];
@@ -89,6 +90,16 @@ export function createAppCatalog({ device, store, deviceStatus }: ServiceContext
     isScanning = false;
   }
 
+  /** A full scan loads the label of every app, which is too slow for Home's icons. Never rejects. */
+  async function preloadDockApps(): Promise<void> {
+    const dockSlots = store.getData().appSlots.filter(slot => slot.area === 'home');
+    const packageNames = dockSlots.map(slot => slot.packageName);
+    const apps = await launcher.listPackageApps(packageNames).catch(() => []);
+    if (state.getState().appsByPackage.size === 0) {
+      state.setState({ appsByPackage: groupByPackage(apps.map(normalizeLabel)) });
+    }
+  }
+
   /** In the background the scan is deferred, so that a night of app updates costs one scan. */
   function invalidateApps(): void {
     isStale = true;
@@ -120,6 +131,7 @@ export function createAppCatalog({ device, store, deviceStatus }: ServiceContext
         checkMissingPackages();
       }
     });
+    preloadDockApps();
     rescan();
   }
 
