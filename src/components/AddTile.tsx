@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RADII } from '../constants/theme';
+import { RADII, SPACING } from '../constants/theme';
 import { createStyleHook } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -25,7 +25,11 @@ export const AddTile = memo(function AddTileView({
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <PressTarget label={accessibilityLabel} onPress={onPress} style={styles.tile}>
+    <PressTarget
+      label={accessibilityLabel}
+      onPress={onPress}
+      style={[styles.tile, !isCompact && styles.padded]}
+    >
       <Icon name={icon} size={isCompact ? 24 : 32} />
       <AppText variant={isCompact ? 'compact' : 'caption'} align="center">
         {t('common.tapToAdd')}
@@ -45,4 +49,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderColor: colors.accentText,
     backgroundColor: colors.panel,
   },
+  padded: { padding: SPACING.tiny },
 }));

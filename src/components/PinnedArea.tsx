@@ -8,7 +8,7 @@ interface PinnedAreaProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A column of controls that never scrolls, and therefore limits how far their text grows. */
+/** A column of controls that must stay in view, and therefore limits how far their text grows. */
 export function PinnedArea({ children, style }: PinnedAreaProps) {
   const theme = useTheme();
   const pinnedTheme = useMemo(() => ({ ...theme, fontSizes: theme.pinnedFontSizes }), [theme]);

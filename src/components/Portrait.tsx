@@ -14,7 +14,8 @@ import { Icon } from './Icon';
 /** A square photo in a wider frame than this would lose part of the face. */
 const MAX_CROP_ASPECT_RATIO = 1.25;
 
-const BACKDROP_BLUR_RADIUS = 24;
+/** Magnifies the photo's top left corner, which is background, to fill a wide frame. */
+const BACKDROP_SCALE = 40;
 
 interface PortraitProps {
   /** A file name in the photo library. A placeholder replaces a `null` or missing file. */
@@ -24,7 +25,7 @@ interface PortraitProps {
   placeholderSize?: number;
 }
 
-/** A person's photo. In a wide frame the face stays whole, over a blurred copy. */
+/** A person's photo. In a wide frame the face stays whole. */
 export const Portrait = memo(function PortraitView({
   photoUri,
   style,
@@ -44,12 +45,7 @@ export const Portrait = memo(function PortraitView({
   return (
     <View aria-hidden style={[styles.frame, style]} onLayout={handleLayout}>
       {source && isWide && (
-        <Image
-          source={source}
-          blurRadius={BACKDROP_BLUR_RADIUS}
-          resizeMethod="resize"
-          style={StyleSheet.absoluteFill}
-        />
+        <Image source={source} resizeMode="stretch" fadeDuration={0} style={styles.backdrop} />
       )}
       {source ? (
         <Image
@@ -71,6 +67,13 @@ const useStyles = createStyleHook(({ colors }) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     backgroundColor: colors.panelBorder,
+  },
+  backdrop: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    transformOrigin: 'left top',
+    transform: [{ scale: BACKDROP_SCALE }],
   },
   centeredPhoto: { position: 'absolute', height: '100%', aspectRatio: MAX_CROP_ASPECT_RATIO },
 }));

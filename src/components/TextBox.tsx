@@ -82,7 +82,7 @@ const useStyles = createStyleHook(({ colors, fontSizes, sizeScale }) => ({
   multiline: { height: MULTILINE_HEIGHT * sizeScale },
   content: { fontFamily: FONT_FAMILY, letterSpacing: 0 },
   multilineContent: { paddingTop: SPACING.small, paddingBottom: SPACING.small },
-  contentAfterIcon: { paddingLeft: ICON_AREA_WIDTH * sizeScale },
+  contentAfterIcon: { paddingHorizontal: ICON_AREA_WIDTH * sizeScale },
   outline: { borderRadius: RADII.field },
   icon: {
     position: 'absolute',

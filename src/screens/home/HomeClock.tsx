@@ -14,6 +14,8 @@ import { estimateTextWidth } from '../../utils/textWidth';
 /** The digits shrink to this fraction of their size before the date moves below them. */
 const MIN_DIGIT_SCALE = 0.7;
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export const HomeClock = memo(function HomeClockView() {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -49,7 +51,11 @@ export const HomeClock = memo(function HomeClockView() {
         )}
       </View>
       {isStacked ? (
-        <AppText variant="label" align="center" isBold>{`${weekday} ${date}`}</AppText>
+        <AppText
+          variant="label"
+          align="center"
+          isBold
+        >{`${weekday} ${date.replaceAll(' ', NO_BREAK_SPACE)}`}</AppText>
       ) : (
         <View style={styles.date}>
           <AppText variant="label" isBold>

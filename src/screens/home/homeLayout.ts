@@ -2,9 +2,9 @@ import type { Theme } from '../../constants/theme';
 import { getCellWidth, getTileColumnCount, getTileHeight } from '../../utils/tileLayout';
 
 /** The smallest photo height, at which all of Home fits 360 x 640 with its system bars. */
-const MIN_PHOTO_HEIGHT = 44;
+const COMPACT_PHOTO_HEIGHT = 44;
 
-const MIN_SCROLLING_PHOTO_RATIO = 0.8;
+const MIN_PHOTO_HEIGHT = 116;
 const MAX_PHOTO_RATIO = 1.25;
 
 /** The column count at which `tileCount` faces best fill a portrait grid. */
@@ -22,9 +22,9 @@ export function getContactGridLayout(theme: Theme, tileCount: number) {
     : getFillingColumnCount(tileCount);
   const columnCount = Math.min(fillingColumnCount, getTileColumnCount(theme, fullContentWidth));
   const tileWidth = getCellWidth(fullContentWidth, columnCount);
-  // Text large enough to cost a column makes Home scroll, so the photos need not shrink.
+  // Only the three-column grid shrinks its photos so far: the others have room, or scroll anyway.
   const minPhotoHeight =
-    columnCount < fillingColumnCount ? tileWidth * MIN_SCROLLING_PHOTO_RATIO : MIN_PHOTO_HEIGHT;
+    columnCount === 3 && !isLandscape ? COMPACT_PHOTO_HEIGHT : MIN_PHOTO_HEIGHT;
   return {
     columnCount,
     minHeight: getTileHeight(theme, minPhotoHeight),

@@ -1,5 +1,5 @@
 import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { useServices } from '../../hooks/useServices';
 
 export type NavigationRef = NavigationContainerRef<ReactNavigation.RootParamList>;
@@ -8,7 +8,8 @@ export type NavigationRef = NavigationContainerRef<ReactNavigation.RootParamList
 export function useSystemKeys(navigationRef: NavigationRef): void {
   const { device, deviceStatus } = useServices();
 
-  useEffect(
+  // A layout effect subscribes before the screens' effects, so their handlers take precedence.
+  useLayoutEffect(
     () =>
       device.window.onBackKey(() => {
         if (navigationRef.canGoBack()) {

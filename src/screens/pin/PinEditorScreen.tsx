@@ -1,11 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Paragraph } from '../../components/Paragraph';
-import { Screen } from '../../components/Screen';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
+import { KeypadScreen } from './KeypadScreen';
 import { PinKeypad } from './PinKeypad';
 
 export function PinEditorScreen() {
@@ -29,9 +28,11 @@ export function PinEditorScreen() {
   }
 
   return (
-    <Screen title={firstEntry === null ? t('pin.newTitle') : t('pin.repeatTitle')}>
-      <Paragraph variant="caption">{t('pin.newHint')}</Paragraph>
+    <KeypadScreen
+      title={firstEntry === null ? t('pin.newTitle') : t('pin.repeatTitle')}
+      note={t('pin.newHint')}
+    >
       <PinKeypad onSubmit={handleSubmit} error={hasMismatch ? t('pin.mismatch') : null} />
-    </Screen>
+    </KeypadScreen>
   );
 }

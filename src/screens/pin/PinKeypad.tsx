@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { BigButton } from '../../components/BigButton';
 import { ErrorText } from '../../components/ErrorText';
 import { Grid } from '../../components/Grid';
-import { PinnedArea } from '../../components/PinnedArea';
 import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from '../../constants/pin';
 import { SPACING } from '../../constants/theme';
 import { TARGET_SIZES } from '../../constants/touch';
@@ -67,19 +66,18 @@ export function PinKeypad({ onSubmit, error }: PinKeypadProps) {
         ))}
       </View>
       <View style={styles.errorArea}>{visibleError && <ErrorText>{visibleError}</ErrorText>}</View>
-      <PinnedArea>
-        <Grid columnCount={3}>
-          {Array.from('123456789').map(renderDigitKey)}
-          <BigButton
-            {...keyProps}
-            label={t('common.delete')}
-            size="minimum"
-            onPress={() => changePin(pin.slice(0, -1))}
-          />
-          {renderDigitKey('0')}
-          <BigButton {...keyProps} label={t('common.ok')} variant="primary" onPress={submitPin} />
-        </Grid>
-      </PinnedArea>
+
+      <Grid columnCount={3}>
+        {Array.from('123456789').map(renderDigitKey)}
+        <BigButton
+          {...keyProps}
+          label={t('common.delete')}
+          size="minimum"
+          onPress={() => changePin(pin.slice(0, -1))}
+        />
+        {renderDigitKey('0')}
+        <BigButton {...keyProps} label={t('common.ok')} variant="primary" onPress={submitPin} />
+      </Grid>
     </>
   );
 }

@@ -2,10 +2,9 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
-import { Paragraph } from '../../components/Paragraph';
-import { Screen } from '../../components/Screen';
 import { MAX_PIN_ATTEMPTS } from '../../constants/pin';
 import { useServices } from '../../hooks/useServices';
+import { KeypadScreen } from './KeypadScreen';
 import { PinKeypad } from './PinKeypad';
 import { useLockoutSeconds } from './useLockoutSeconds';
 
@@ -36,8 +35,7 @@ export function PinPrompt() {
   // The lockout is stored before the last attempt is verified, and that attempt can succeed.
   const isLockedOut = lockoutSeconds > 0 && !isVerifying;
   return (
-    <Screen title={t('pin.promptTitle')}>
-      <Paragraph variant="caption">{t('pin.noRecovery')}</Paragraph>
+    <KeypadScreen title={t('pin.promptTitle')} note={t('pin.noRecovery')}>
       {isLockedOut ? (
         <EmptyState
           icon="lock-clock"
@@ -47,6 +45,6 @@ export function PinPrompt() {
       ) : (
         <PinKeypad onSubmit={verifyPin} error={error} />
       )}
-    </Screen>
+    </KeypadScreen>
   );
 }
