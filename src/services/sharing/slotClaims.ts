@@ -34,7 +34,9 @@ export function findUnclaimedSlot(
       isUnclaimed &&
       (earliestSendTime <= time || findSlotStart(clock, schedule, earliestSendTime) === slotStart)
     ) {
-      return { slotStart, sendTime: Math.max(slotStart, earliestSendTime) };
+      // `slotStart` precedes its boundary if it falls in the hour that summer time skips.
+      const entryTime = time > now.time ? time : slotStart;
+      return { slotStart, sendTime: Math.max(entryTime, earliestSendTime) };
     }
     return searchFrom(getNextSlotBoundary(clock, schedule, time));
   }
