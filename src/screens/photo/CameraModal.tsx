@@ -10,10 +10,10 @@ import { PhotoModal } from './PhotoModal';
 
 interface CameraModalProps {
   onCapture(image: SourceImage): void;
-  onClose(): void;
+  onDismiss(): void;
 }
 
-export function CameraModal({ onCapture, onClose }: CameraModalProps) {
+export function CameraModal({ onCapture, onDismiss }: CameraModalProps) {
   const { t } = useTranslation();
   const { CameraView, photos } = useServices().device;
   const cameraRef = useRef<CameraHandle>(null);
@@ -80,7 +80,7 @@ export function CameraModal({ onCapture, onClose }: CameraModalProps) {
           onPress={switchCamera}
         />
       }
-      onBack={onClose}
+      onDismiss={onDismiss}
     />
   );
 }

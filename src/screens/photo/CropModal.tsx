@@ -11,10 +11,11 @@ import { PhotoModal } from './PhotoModal';
 interface CropModalProps {
   image: SourceImage;
   onSave(fileName: string): void;
-  onClose(): void;
+  onBack(): void;
+  onDismiss(): void;
 }
 
-export function CropModal({ image, onSave, onClose }: CropModalProps) {
+export function CropModal({ image, onSave, onBack, onDismiss }: CropModalProps) {
   const { t } = useTranslation();
   const { photos } = useServices().device;
   const [region, setRegion] = useState(() => getCenteredRegion(image));
@@ -34,7 +35,8 @@ export function CropModal({ image, onSave, onClose }: CropModalProps) {
       barAction={
         <BigButton label={t('common.done')} icon="check" variant="primary" onPress={saveCrop} />
       }
-      onBack={onClose}
+      onBack={onBack}
+      onDismiss={onDismiss}
     />
   );
 }

@@ -63,13 +63,13 @@ export function PhotoField({ photoUri, onChange, label, hint }: PhotoFieldProps)
     }
   }
 
-  function handleCapture(image: SourceImage): void {
+  function closeModals(): void {
     setIsCameraOpen(false);
-    setSourceImage(image);
+    setSourceImage(null);
   }
 
   function handleCropSave(fileName: string): void {
-    setSourceImage(null);
+    closeModals();
     onChange(fileName);
   }
 
@@ -102,14 +102,15 @@ export function PhotoField({ photoUri, onChange, label, hint }: PhotoFieldProps)
           />
         )}
       </View>
-      {isCameraOpen && (
-        <CameraModal onCapture={handleCapture} onClose={() => setIsCameraOpen(false)} />
+      {isCameraOpen && !sourceImage && (
+        <CameraModal onCapture={setSourceImage} onDismiss={closeModals} />
       )}
       {sourceImage && (
         <CropModal
           image={sourceImage}
           onSave={handleCropSave}
-          onClose={() => setSourceImage(null)}
+          onBack={() => setSourceImage(null)}
+          onDismiss={closeModals}
         />
       )}
     </View>

@@ -9,6 +9,7 @@ import { PinnedArea } from '../../components/PinnedArea';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { RADII, type Size } from '../../constants/theme';
+import { useBackKey } from '../../hooks/useBackKey';
 import { useModal } from '../../hooks/useModal';
 import { createStyleHook } from '../../hooks/useTheme';
 
@@ -20,7 +21,10 @@ interface PhotoModalProps {
   actions: ReactNode;
   /** A button beside Back. */
   barAction: ReactNode;
-  onBack(): void;
+  /** For the Home key and a relock, which close every step. */
+  onDismiss(): void;
+  /** Defaults to `onDismiss`. */
+  onBack?(): void;
 }
 
 /** The frame of the camera and crop steps. It covers the form, which keeps its draft. */
@@ -30,12 +34,14 @@ export function PhotoModal({
   renderPreview,
   actions,
   barAction,
-  onBack,
+  onDismiss,
+  onBack = onDismiss,
 }: PhotoModalProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [previewSize, setPreviewSize] = useState<Size>({ width: 0, height: 0 });
-  useModal(onBack);
+  useModal(onDismiss);
+  useBackKey(onBack);
 
   const controls = (
     <>
