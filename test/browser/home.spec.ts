@@ -1,0 +1,57 @@
+import { expect, test } from '../support/browserTest';
+import { CONFIGURATIONS, formatConfiguration } from './layout/configurations';
+import { CONTACTS_WITH_LONG_NAME, LONG_NAME } from './scenes/home';
+
+test('Home shows all 20 controls on a 360 x 640 phone', async ({ page, phone }) => {
+  // The system bars take 72 dp, and replace 12 dp of the bare screen's margins.
+  await page.setViewportSize({ width: 360, height: 640 - 72 + 12 });
+  await phone.start();
+  const buttons = page.getByRole('button');
+  await expect(buttons).toHaveCount(20);
+  for (const button of await buttons.all()) {
+    await expect(button).toBeInViewport({ ratio: 0.99 });
+  }
+});
+
+test('SOS and Medical ID are in view in every configuration', async ({ page, phone }) => {
+  await phone.start({ data: { contacts: CONTACTS_WITH_LONG_NAME }, state: { isRingerOff: true } });
+  for (const configuration of CONFIGURATIONS) {
+    const { viewport, fontScale, ...settings } = configuration;
+    await page.setViewportSize(viewport);
+    await phone.set({ fontScale });
+    await phone.setAppSettings(settings);
+    for (const index of [-2, -1]) {
+      await expect(
+        page.getByRole('button').nth(index),
+        formatConfiguration(configuration),
+      ).toBeInViewport({ ratio: 0.99 });
+    }
+    await expect(page.getByRole('button').nth(-2)).toContainText('SOS');
+  }
+});
+
+test('a name that its tile truncates is whole on the next screen', async ({ page, phone }) => {
+  await phone.start({ data: { contacts: CONTACTS_WITH_LONG_NAME } });
+  await phone.tap(page.getByRole('button', { name: LONG_NAME }));
+  await expect(page.getByRole('heading', { name: LONG_NAME })).toBeInViewport({ ratio: 0.99 });
+});
+
+test('Down reaches the last control at the largest text', async ({ page, phone }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await phone.start({ data: { settings: { textScale: 'extraLarge' } }, state: { fontScale: 2 } });
+  const settingsButton = page.getByRole('button', { name: 'Settings' });
+  await expect(settingsButton).not.toBeInViewport();
+  await expect(async () => {
+    await page.getByRole('button', { name: 'Down' }).dispatchEvent('click');
+    await expect(settingsButton).toBeInViewport({ ratio: 0.99, timeout: 500 });
+  }).toPass({ intervals: [0] });
+});
+
+test('two faces grow when empty tiles are hidden', async ({ page, phone }) => {
+  await phone.start({ data: { contacts: CONTACTS_WITH_LONG_NAME.slice(0, 2), appSlots: [] } });
+  const tile = page.getByRole('button', { name: 'David' });
+  const initialBox = await tile.boundingBox();
+  await phone.setAppSettings({ hidesEmptyTiles: true });
+  await expect(page.getByText('Tap to add')).toHaveCount(0);
+  expect((await tile.boundingBox()).height).toBeGreaterThan(initialBox.height * 1.5);
+});

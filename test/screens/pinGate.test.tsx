@@ -1,0 +1,128 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ANNA } from '../../dev/presets/people';
+import { NO_PIN_SETTINGS, SAMPLE_PIN } from '../../dev/presets/samplePin';
+import { SETUP_IDLE_TIMEOUT_MS } from '../../src/constants/pin';
+import { HomeScreen } from '../../src/screens/home/HomeScreen';
+import { ROUTES } from '../../src/screens/navigation/routes';
+import { renderApp, type RenderedPhone } from '../support/renderApp';
+
+/** Listed explicitly, so that a new route fails this test unless it requires the PIN. */
+const PUBLIC_ROUTE_PARAMS = {
+  ContactAction: { contactId: ANNA.id },
+  Home: undefined,
+  MedicalId: undefined,
+  MoreApps: undefined,
+  SafetyCheck: undefined,
+  SendLocation: undefined,
+  SendLocationNumber: undefined,
+  SendLocationPreview: { phone: ANNA.phone },
+  SettingsGuide: { guideName: 'camera' },
+  SharingStatus: undefined,
+  SosStatus: undefined,
+  SwitchHome: undefined,
+};
+
+const SETUP_ROUTE_NAMES = Object.keys(ROUTES).filter(
+  // First run ends before a PIN can be set.
+  name => !(name in PUBLIC_ROUTE_PARAMS) && name !== 'FirstRun',
+);
+
+async function openRoute(name: string, params?: object): Promise<void> {
+  const { navigation } = screen.UNSAFE_getByType(HomeScreen).props;
+  await act(async () => navigation.navigate(name, params));
+}
+
+async function enterPin(phone: RenderedPhone, pin: string): Promise<void> {
+  for (const label of [...pin, 'OK']) {
+    await phone.tap(screen.getByLabelText(label));
+  }
+}
+
+function isPromptShown(): boolean {
+  return screen.queryByText('Enter the PIN') !== null;
+}
+
+it.each(SETUP_ROUTE_NAMES)('%s requires the PIN', async name => {
+  await renderApp();
+  await openRoute(name);
+  expect(isPromptShown()).toBe(true);
+  expect(screen.UNSAFE_queryByType(ROUTES[name].getComponent())).toBeNull();
+});
+
+it.each(Object.entries(PUBLIC_ROUTE_PARAMS))('%s opens without the PIN', async (name, params) => {
+  await renderApp({ state: { permissions: { camera: false } } });
+  await openRoute(name, params);
+  expect(isPromptShown()).toBe(false);
+  expect(screen.UNSAFE_queryByType(ROUTES[name].getComponent())).not.toBeNull();
+});
+
+it('locks again on reaching Home', async () => {
+  const phone = await renderApp();
+  await openRoute('PinSettings');
+  await enterPin(phone, SAMPLE_PIN);
+  expect(isPromptShown()).toBe(false);
+  await phone.pressBack();
+  await openRoute('PinSettings');
+  expect(isPromptShown()).toBe(true);
+});
+
+it("keeps a form's draft through an idle relock", async () => {
+  const phone = await renderApp();
+  await openRoute('ContactEditor', {});
+  await enterPin(phone, SAMPLE_PIN);
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Rosa');
+  await phone.advanceTime(SETUP_IDLE_TIMEOUT_MS);
+  expect(screen.queryByDisplayValue('Rosa')).toBeNull();
+  await enterPin(phone, SAMPLE_PIN);
+  expect(screen.getByDisplayValue('Rosa')).toBeVisible();
+});
+
+it("closes a setup screen's dialog on a relock", async () => {
+  const phone = await renderApp();
+  await openRoute('PinSettings');
+  await enterPin(phone, SAMPLE_PIN);
+  await phone.tap(screen.getByLabelText('Remove PIN'));
+  await phone.advanceTime(SETUP_IDLE_TIMEOUT_MS);
+  expect(screen.queryByText('Remove the PIN?')).toBeNull();
+  expect(phone.getStoredData().settings.pinHash).not.toBeNull();
+});
+
+it('removes the PIN after a confirmation', async () => {
+  const phone = await renderApp();
+  await openRoute('PinSettings');
+  await enterPin(phone, SAMPLE_PIN);
+  await phone.tap(screen.getByLabelText('Remove PIN'));
+  await phone.tap(screen.getByLabelText('Remove'));
+  expect(phone.getStoredData().settings).toMatchObject(NO_PIN_SETTINGS);
+});
+
+describe('choosing a PIN', () => {
+  async function openPinEditor(): Promise<RenderedPhone> {
+    const phone = await renderApp({ data: { settings: NO_PIN_SETTINGS } });
+    await openRoute('PinEditor');
+    return phone;
+  }
+
+  it('sets it once it is repeated', async () => {
+    const phone = await openPinEditor();
+    await enterPin(phone, '112233');
+    await enterPin(phone, '112233');
+    await phone.tap(screen.getByLabelText('OK'));
+    await openRoute('PinSettings');
+    await enterPin(phone, '112233');
+    expect(screen.getByText('A PIN is set')).toBeVisible();
+  });
+
+  it('sets nothing when the repeat differs', async () => {
+    const phone = await openPinEditor();
+    await enterPin(phone, '1122');
+    await enterPin(phone, '1123');
+    expect(screen.getByText('The two PINs were different. Start again.')).toBeVisible();
+    expect(phone.getStoredData().settings.pinHash).toBeNull();
+  });
+
+  it('refuses three digits with the reason', async () => {
+    await enterPin(await openPinEditor(), '123');
+    expect(screen.getByText('A PIN has 4 to 6 digits.')).toBeVisible();
+  });
+});
