@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.gap,
     paddingHorizontal: SPACING.small,
-    paddingVertical: 2,
+    paddingVertical: SPACING.tiny,
     borderRadius: TARGET_SIZES.minimum / 2,
     borderWidth: 2,
   },

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { PermissionName } from '../device/Permissions';
+import { isTextableContact } from '../services/people';
 import type { FindingName } from '../services/safety/findings';
 import { listMissingPermissions } from '../services/sharing/sharingPermissions';
 import { useDialogs } from './useDialogs';
@@ -22,6 +23,14 @@ export function useRemedies(): Record<FindingName, () => unknown> {
   const requestHomeRole = useRequestHomeRole();
   const requestPermission = useRequestPermission();
   const showSettingsGuide = useShowSettingsGuide();
+
+  function addSosRecipient(): void {
+    if (store.getData().contacts.some(isTextableContact)) {
+      navigation.navigate('SosRecipientPicker');
+    } else {
+      navigation.navigate('ContactEditor', { isSosRecipient: true });
+    }
+  }
 
   /** Stops at the first refusal, or once the user has left the screen. */
   async function requestPermissions(names: PermissionName[]): Promise<void> {
@@ -57,7 +66,7 @@ export function useRemedies(): Record<FindingName, () => unknown> {
 
   return {
     storageUnreadable: () => retryStorage('storageUnreadable'),
-    noRecipients: () => navigation.navigate('SosSettings'),
+    noRecipients: addSosRecipient,
     noReachableRecipients: () => navigation.navigate('SosSettings'),
     airplaneMode: () => openSystemSettings('airplane_mode'),
     noSim: () => openSystemSettings('mobile_network'),
@@ -80,9 +89,9 @@ export function useRemedies(): Record<FindingName, () => unknown> {
     batteryOptimized: () => openSystemSettings('battery_exemption'),
     selectedSimMissing: () => navigation.navigate('SimChoice'),
     damagedRecords: () => navigation.navigate('DamagedRecords'),
-    requestsUnsupported: () => navigation.navigate('LocationSettings'),
+    requestsUnsupported: () => navigation.navigate('TrustedRequesterList'),
     ringerOff: enableRinger,
-    emergencyNumbersOnly: () => navigation.navigate('SosSettings'),
+    emergencyNumbersOnly: addSosRecipient,
     batteryManager: () => showSettingsGuide('batteryManager'),
   };
 }

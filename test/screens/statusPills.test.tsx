@@ -1,11 +1,13 @@
 import { act, renderHook, screen } from '@testing-library/react-native';
+import { LOCATION_FIX_TIMEOUT_MS } from '../../src/constants/limits';
 import { SIGNAL_OUTAGE_DELAY_MS } from '../../src/hooks/useHasSignalOutage';
 import { useHomePills } from '../../src/hooks/useHomePills';
 import { ServicesContext } from '../../src/hooks/useServices';
 import { updateSettings } from '../../src/services/settingsUpdates';
-import { FINDING_SETUPS } from '../support/findingSetups';
+import { FINDING_SETUPS, MORNING_SCHEDULE } from '../support/findingSetups';
 import { renderApp } from '../support/renderApp';
 import { startPhone } from '../support/startPhone';
+import { startRenderedSos } from '../support/startRenderedSos';
 
 const RINGER_PILL = 'Sound is off. Turn it on';
 const SIGNAL_PILL = 'The phone has no signal';
@@ -57,6 +59,40 @@ test('a lasting loss of signal shows a pill until the signal returns', async () 
   await phone.set({ signal: true });
 
   expect(queryButton(SIGNAL_PILL)).toBeNull();
+});
+
+test('the pill of a running SOS leads back to its status', async () => {
+  const phone = await renderApp({ state: { fix: null } });
+  await startRenderedSos(phone);
+  await phone.pressBack();
+
+  await phone.tap(queryButton('SOS is getting help'));
+
+  expect(queryButton('I am safe')).toBeOnTheScreen();
+});
+
+test('the pill of a retrying SOS goes once its messages are sent', async () => {
+  const phone = await renderApp({
+    data: { sosSettings: { mode: 'sms' } },
+    state: { signal: false },
+  });
+  await startRenderedSos(phone);
+  await phone.advanceTime(LOCATION_FIX_TIMEOUT_MS);
+  await phone.pressBack();
+  expect(queryButton('SOS is still trying to text')).toBeOnTheScreen();
+
+  await phone.set({ signal: true });
+  await phone.advanceTime(LOCATION_FIX_TIMEOUT_MS);
+
+  expect(queryButton('SOS is still trying to text')).toBeNull();
+});
+
+test('the sharing pill shows who gets the position, without the PIN', async () => {
+  const phone = await renderApp({ data: { autoShares: [MORNING_SCHEDULE] } });
+
+  await phone.tap(queryButton('Your location is being shared'));
+
+  expect(screen.getByText(/08:00/)).toBeOnTheScreen();
 });
 
 describe('render count', () => {

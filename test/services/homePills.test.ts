@@ -53,13 +53,13 @@ test('the schedule pill stays when the alert pills exceed their limit', async ()
     state: { isAirplaneModeOn: true, isRingerOff: true, batteryPercent: 5, isDefaultHome: false },
   });
 
-  expect(pills).toEqual(['ringerOff', 'airplaneMode', 'scheduleOn']);
+  expect(pills).toEqual(['scheduleOn', 'ringerOff', 'airplaneMode']);
 });
 
 test('remote requests show the sharing pill when the notification is blocked', async () => {
   expect(await loadPills(FINDING_SETUPS.notificationsBlocked)).toEqual([
-    'notificationsBlocked',
     'sharingOn',
+    'notificationsBlocked',
   ]);
 });
 

@@ -102,7 +102,7 @@ export const safety = {
     sosRetrying: 'SOS is still trying to text',
     testSosRunning: 'A test SOS is running',
     ringerOff: 'Sound is off. Turn it on',
-    homeRoleLost: 'Make this my home screen again',
+    homeRoleLost: 'Restore my home screen',
     batteryLow: 'Battery low. Please charge',
     scheduleOn: 'Your location is being shared',
     sharingOn: 'Location sharing is on',

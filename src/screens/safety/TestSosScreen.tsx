@@ -6,8 +6,7 @@ import { StatusRow } from '../../components/StatusRow';
 import { useDisplayName } from '../../hooks/useDisplayName';
 import { useSafetyContext } from '../../hooks/useSafetyContext';
 import { useServices } from '../../hooks/useServices';
-import { useSosActivity } from '../../hooks/useSosActivity';
-import { getTestSosAction } from '../../services/safety/testSosPlan';
+import { getTestSosAction, isRealSosActive } from '../../services/safety/testSosPlan';
 
 const ACTION_ICONS = {
   smsAndCall: 'phone-message',
@@ -22,7 +21,6 @@ export function TestSosScreen() {
   const { sos } = useServices();
   const getDisplayName = useDisplayName();
   const context = useSafetyContext();
-  const isSosActive = useSosActivity() !== 'idle';
 
   function startTest(): void {
     // `sos.startTest` opens the status screen, and Back from there must not offer another test.
@@ -30,7 +28,7 @@ export function TestSosScreen() {
     sos.startTest();
   }
 
-  if (isSosActive) {
+  if (isRealSosActive(context)) {
     const statusButton = (
       <BigButton
         label={t('safety.testSos.showStatus')}

@@ -1,5 +1,5 @@
 import { isEmergencyNumber } from '../../utils/emergencyNumbers';
-import { getCurrentEvent, getSosActivity, listMessages } from '../sos/eventQueries';
+import { getCurrentEvent, listMessages } from '../sos/eventQueries';
 import { findBatteryManager } from './batteryManagers';
 import { IMPACT_SEVERITIES, SEVERITIES, type Impact, type Severity } from './impacts';
 import type { SafetyContext } from './safetyContext';
@@ -49,7 +49,7 @@ const RULES = {
   // No API reports a prepaid SIM without credit. It shows only as an unexplained failure.
   sosSmsRejected({ data, smsRecipients }) {
     const event = getCurrentEvent(data);
-    if (event === undefined || getSosActivity(event) !== 'idle') {
+    if (event === undefined) {
       return false;
     }
     const hasRejectedAlert = listMessages(event, 'alert').some(

@@ -38,11 +38,15 @@ function isBatteryLow({ status: { batteryPercent, isCharging } }: SafetyContext)
 
 /** In priority order. What the owner can resolve at once outranks a finding that may last. */
 function listAlertPills(context: SafetyContext): PillName[] {
-  const findings = listFindings(context);
+  const sosPill = getSosPill(context);
+  // The pill of an active SOS already leads to its failed messages.
+  const findings = listFindings(context).filter(
+    ({ name }) => !(sosPill && name === 'sosSmsRejected'),
+  );
   const findingNames = findings.map(finding => finding.name);
   const worstFinding = findings.find(finding => !ONE_TAP_FINDING_NAMES.includes(finding.name));
   const candidates: (PillName | false)[] = [
-    getSosPill(context),
+    sosPill,
     findingNames.includes('ringerOff') && 'ringerOff',
     worstFinding?.severity === 'blocking' && worstFinding.name,
     isBatteryLow(context) && 'batteryLow',
@@ -62,6 +66,7 @@ function listSharingPills({ data, status, usesSharing }: SafetyContext): PillNam
   return status.permissions.notifications ? [] : ['sharingOn'];
 }
 
+/** The sharing pill is first, so that no alert can push it out of view at large text sizes. */
 export function listHomePills(context: SafetyContext): PillName[] {
-  return [...listAlertPills(context).slice(0, MAX_ALERT_PILL_COUNT), ...listSharingPills(context)];
+  return [...listSharingPills(context), ...listAlertPills(context).slice(0, MAX_ALERT_PILL_COUNT)];
 }

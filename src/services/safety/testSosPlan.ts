@@ -1,5 +1,6 @@
 import type { SosRecipient } from '../../storage/records/sos';
 import { isShortNumber } from '../../utils/phoneNumber';
+import { getCurrentEvent, getSosActivity } from '../sos/eventQueries';
 import type { SosTargets } from '../sos/sosRecipients';
 import type { SafetyContext } from './safetyContext';
 
@@ -12,6 +13,12 @@ export function getTestSosAction(targets: SosTargets, recipient: SosRecipient): 
     return isCalled ? 'smsAndCall' : 'sms';
   }
   return isCalled ? 'call' : 'none';
+}
+
+/** A new test replaces an earlier test, but never a real SOS. */
+export function isRealSosActive({ data }: SafetyContext): boolean {
+  const event = getCurrentEvent(data);
+  return !event?.isTest && getSosActivity(event) !== 'idle';
 }
 
 export function canSendTestSos(context: SafetyContext): boolean {
