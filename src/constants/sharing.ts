@@ -7,8 +7,11 @@ export const REQUEST_THROTTLE_MS = 2 * MINUTE_MS;
 export const MAX_REPLY_RETRY_COUNT = 2;
 export const REPLY_RETRY_DELAY_MS = 30 * SECOND_MS;
 
+/** A reply that a kill interrupted is resumed only if the request is younger than this. */
+export const REPLY_RESUME_MAX_AGE_MS = 30 * MINUTE_MS;
+
 /** A storage write that hangs delays a send by this much at most. */
-export const CLAIM_WRITE_TIMEOUT_MS = 3 * SECOND_MS;
+export const STATE_WRITE_TIMEOUT_MS = 3 * SECOND_MS;
 
 /** After a late send, each interval is this much shorter until the schedule is on time again. */
 export const SCHEDULE_CATCH_UP_MS = MINUTE_MS;

@@ -8,9 +8,11 @@ import { createPhone, type TestPhone } from '../support/startPhone';
 
 export const SIMULATION_DURATION_MS = 30 * DAY_MS;
 
+export type DurationKind = 'alarmDelay' | 'serviceRestartDelay' | 'fixDelay' | 'clockShift';
+
 export type Disturbance =
   | { kind: 'kill' | 'killWhileLocating' | 'reboot' }
-  | { kind: 'alarmDelay' | 'fixDelay' | 'clockShift'; durationMs: number }
+  | { kind: DurationKind; durationMs: number }
   | { kind: 'timeZone'; timeZone: string };
 
 export interface Scenario {
@@ -47,6 +49,8 @@ function applyDisturbance(phone: TestPhone, disturbance: Disturbance): Promise<v
       return phone.reboot();
     case 'alarmDelay':
       return phone.set({ alarmDelayMs: disturbance.durationMs });
+    case 'serviceRestartDelay':
+      return phone.set({ serviceRestartDelayMs: disturbance.durationMs });
     case 'fixDelay':
       return phone.set({ fix: { ...DEFAULT_FIX, afterMs: disturbance.durationMs } });
     case 'clockShift':

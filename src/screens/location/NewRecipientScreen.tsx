@@ -11,37 +11,35 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useRegion } from '../../hooks/useRegion';
 import { useCommit } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
-import { useStoredData } from '../../hooks/useStoredData';
+import type { DraftErrors } from '../../services/contacts/contactDraft';
+import { saveContact } from '../../services/contacts/contactUpdates';
+import {
+  listTypedSosNumbers,
+  validateTypedRecipient,
+  type TypedRecipient,
+} from '../../services/sharing/typedRecipient';
 import type { Contact } from '../../storage/records/contact';
 import { createId } from '../../utils/ids';
-import { formatPhoneNumber, isShortNumber, normalizeTextableNumber } from '../../utils/phoneNumber';
+import { formatPhoneNumber } from '../../utils/phoneNumber';
 import { countCharacters, normalizeLine } from '../../utils/text';
 import type { ScreenProps } from '../navigation/RouteDefinition';
 import type { LocationRouteParams, NewRecipientResult } from './routes';
 
-/** Saves a typed person as a contact without a tile, so that every picker offers them from then on. */
+/** Saves a typed person as a contact without a tile, so that every picker then offers them. */
 export function NewRecipientScreen({ route }: ScreenProps<LocationRouteParams['NewRecipient']>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { clock } = useServices().device;
+  const { device, store } = useServices();
   const commit = useCommit();
   const region = useRegion();
-  const contacts = useStoredData(data => data.contacts);
-  const sosRecipients = useStoredData(data => data.sosRecipients);
-  const [nameInput, setNameInput] = useState('');
-  const [phoneInput, setPhoneInput] = useState('');
-  const [showsErrors, setShowsErrors] = useState(false);
-  const disableDiscardGuard = useDiscardGuard(nameInput !== '' || phoneInput !== '');
+  const [sosNumbers] = useState(() => listTypedSosNumbers(store.getData()));
+  const [input, setInput] = useState<TypedRecipient>({ name: '', phone: '' });
+  const [errors, setErrors] = useState<DraftErrors>({});
+  const disableDiscardGuard = useDiscardGuard(input.name !== '' || input.phone !== '');
 
-  const name = normalizeLine(nameInput);
-  const nameError = findNameError(name);
-  const phoneResult = normalizeTextableNumber(phoneInput, region);
-  const typedSosNumbers = sosRecipients
-    .filter(({ phone }) => !isShortNumber(phone) && findContact(phone) === undefined)
-    .map(({ phone }) => formatPhoneNumber(phone, region));
-
-  function findContact(phone: string): Contact | undefined {
-    return contacts.find(contact => contact.phone === phone);
+  function changeField(fieldName: keyof TypedRecipient, text: string): void {
+    setInput({ ...input, [fieldName]: text });
+    setErrors({ ...errors, [fieldName]: undefined });
   }
 
   function returnContact({ id }: Contact): void {
@@ -50,74 +48,60 @@ export function NewRecipientScreen({ route }: ScreenProps<LocationRouteParams['N
     navigation.dispatch(StackActions.popTo(route.params.returnRouteName, result, { merge: true }));
   }
 
-  async function saveContact(): Promise<void> {
-    if (nameError !== null || !phoneResult.isValid) {
-      setShowsErrors(true);
+  async function addRecipient(): Promise<void> {
+    const result = validateTypedRecipient(input, region);
+    if (!result.isValid) {
+      setErrors(result.errors);
       return;
     }
-    const { phone } = phoneResult;
-    const existingContact = findContact(phone);
+    const existingContact = store
+      .getData()
+      .contacts.find(({ phone }) => phone === result.fields.phone);
     if (existingContact !== undefined) {
       returnContact(existingContact);
       return;
     }
-    const contact: Contact = {
-      id: createId(),
-      name,
-      phone,
-      email: null,
-      photoUri: null,
-      tilePosition: null,
-      createdAt: clock.getTime(),
-    };
-    if (await commit(data => ({ contacts: [...data.contacts, contact] }))) {
+    const contact = { ...result.fields, id: createId(), createdAt: device.clock.getTime() };
+    if (await commit(saveContact(contact, { isSosRecipient: null, vacatedPosition: null }))) {
       returnContact(contact);
     }
   }
 
+  const nameError =
+    errors.name &&
+    t(`contacts.nameErrors.${errors.name}`, {
+      length: countCharacters(normalizeLine(input.name)),
+      limit: MAX_NAME_LENGTH,
+    });
   return (
     <Screen
       title={t('location.person.title')}
       barAction={
-        <BigButton label={t('common.add')} icon="plus" variant="primary" onPress={saveContact} />
+        <BigButton label={t('common.add')} icon="plus" variant="primary" onPress={addRecipient} />
       }
     >
       <TextField
         label={t('contacts.editor.name')}
-        value={nameInput}
-        error={
-          showsErrors && nameError
-            ? t(`contacts.nameErrors.${nameError}`, {
-                length: countCharacters(name),
-                limit: MAX_NAME_LENGTH,
-              })
-            : null
-        }
+        value={input.name}
+        error={nameError}
         autoCapitalize="words"
         autoFocus
-        onChangeText={setNameInput}
+        onChangeText={text => changeField('name', text)}
       />
       <PhoneField
-        value={phoneInput}
-        error={showsErrors && !phoneResult.isValid ? phoneResult.error : null}
-        onChangeText={setPhoneInput}
+        value={input.phone}
+        error={errors.phone}
+        onChangeText={text => changeField('phone', text)}
       />
-      {typedSosNumbers.map(number => (
+      {sosNumbers.map(phone => (
         <BigButton
-          key={number}
-          label={t('location.person.useSosNumber', { number })}
+          key={phone}
+          label={t('location.person.useSosNumber', { number: formatPhoneNumber(phone, region) })}
           size="minimum"
-          onPress={() => setPhoneInput(number)}
+          onPress={() => changeField('phone', phone)}
         />
       ))}
       <Paragraph>{t('location.person.explanation')}</Paragraph>
     </Screen>
   );
-}
-
-function findNameError(name: string): 'empty' | 'too_long' | null {
-  if (name === '') {
-    return 'empty';
-  }
-  return countCharacters(name) > MAX_NAME_LENGTH ? 'too_long' : null;
 }

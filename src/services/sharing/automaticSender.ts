@@ -1,4 +1,4 @@
-import { CLAIM_WRITE_TIMEOUT_MS } from '../../constants/sharing';
+import { STATE_WRITE_TIMEOUT_MS } from '../../constants/sharing';
 import type { LocationFix } from '../../device/LocationSource';
 import type { PendingSend } from '../../storage/records/sharingState';
 import type { DataUpdate } from '../../storage/store';
@@ -6,12 +6,11 @@ import type { StoredData } from '../../storage/tables';
 import { createId } from '../../utils/ids';
 import { withTimeout } from '../../utils/timers';
 import type { MessagingContext } from '../MessagingContext';
-import { addLocationSend } from '../sms/locationLog';
 import type { DispatchResult } from '../sms/smsDispatcher';
 import { findLocationFix } from './locationFix';
 import { buildAutomaticMessage } from './locationMessages';
+import { addPendingSends, markSendsLocated, removePendingSend } from './pendingSends';
 import type { SharingFeature } from './sharingConfig';
-import { updateSharingState } from './sharingStateUpdates';
 
 export interface AutomaticSend {
   reason: SharingFeature;
@@ -32,30 +31,13 @@ export interface AutomaticSender {
   sendLocation(send: AutomaticSend): Promise<RecipientResult[]>;
 }
 
-function addPendingSends(newSends: PendingSend[]): DataUpdate {
-  return updateSharingState(({ pendingSends }) => ({
-    pendingSends: [...pendingSends, ...newSends],
-  }));
-}
-
-function removePendingSend(sendId: string): DataUpdate {
-  return updateSharingState(({ pendingSends }) => ({
-    pendingSends: pendingSends.filter(({ id }) => id !== sendId),
-  }));
-}
-
 export function createAutomaticSender(context: MessagingContext): AutomaticSender {
   const { device, store, deviceStatus, smsDispatcher } = context;
   const { clock } = device;
 
-  /** A send that is pending when the data loads was lost to a process kill. */
-  function logInterruptedSends(): void {
-    for (const { claimedAt, ...send } of store.getData().sharingState.pendingSends) {
-      store.apply(removePendingSend(send.id));
-      store.apply(
-        addLocationSend({ ...send, sentAt: claimedAt, lat: null, lng: null, outcome: 'failed' }),
-      );
-    }
+  /** The send proceeds if the write fails: a phone with full storage must still be findable. */
+  async function persistUpdate(update: DataUpdate): Promise<void> {
+    await withTimeout(clock, store.apply(update), STATE_WRITE_TIMEOUT_MS, false);
   }
 
   async function dispatchMessage(
@@ -90,6 +72,7 @@ export function createAutomaticSender(context: MessagingContext): AutomaticSende
       to,
       reason,
       claimedAt,
+      isLocating: true,
     }));
     if (claim !== undefined) {
       store.apply(claim);
@@ -97,22 +80,16 @@ export function createAutomaticSender(context: MessagingContext): AutomaticSende
     if (pendingSends.length === 0) {
       return [];
     }
-    // The send proceeds if the write fails: a full phone must still be findable.
-    const claimWrite = store.apply(addPendingSends(pendingSends));
-    await withTimeout(clock, claimWrite, CLAIM_WRITE_TIMEOUT_MS, false);
+    await persistUpdate(addPendingSends(pendingSends));
 
     // The battery level is read again while locating.
     deviceStatus.refresh();
     const fix = await findLocationFix(device);
+    await persistUpdate(markSendsLocated(pendingSends.map(({ id }) => id)));
+
     const body = buildAutomaticMessage(context, reason, fix);
     return Promise.all(pendingSends.map(pending => dispatchMessage(send, pending, body, fix)));
   }
 
-  logInterruptedSends();
-  store.subscribe((state, previousState) => {
-    if (state.isLoaded && !previousState.isLoaded) {
-      logInterruptedSends();
-    }
-  });
   return { sendLocation };
 }

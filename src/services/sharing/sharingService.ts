@@ -3,6 +3,7 @@ import type { MessagingContext } from '../MessagingContext';
 import type { DispatchResult } from '../sms/smsDispatcher';
 import { createAutomaticSender } from './automaticSender';
 import { createLowBatteryTask } from './lowBatteryTask';
+import { recoverInterruptedSends } from './pendingSends';
 import { createRequestListener } from './requestListener';
 import { createScheduleTask } from './scheduleTask';
 import { startSharingNoticeSync } from './sharingNotice';
@@ -23,12 +24,14 @@ export interface SharingService {
 
 /** Also starts requests, schedules, the low-battery alert and the notice, which need no screen. */
 export function createSharingService(context: MessagingContext): SharingService {
-  const { device, alarmScheduler, incomingSmsRouter, smsDispatcher } = context;
+  const { device, store, alarmScheduler, incomingSmsRouter, smsDispatcher } = context;
   startSharingNoticeSync(context);
   startSuspensionMonitor(context);
 
   const sender = createAutomaticSender(context);
-  incomingSmsRouter.register(createRequestListener(context, sender));
+  const requestListener = createRequestListener(context, sender);
+  recoverInterruptedSends(store, requestListener.resumeReply);
+  incomingSmsRouter.register(requestListener);
   alarmScheduler.register(createScheduleTask(context, sender));
   alarmScheduler.register(createLowBatteryTask(context, sender));
 

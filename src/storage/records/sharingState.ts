@@ -21,9 +21,11 @@ const slotClaimSchema = z.object({
 
 export type SlotClaim = z.infer<typeof slotClaimSchema>;
 
-const pendingSendSchema = locationSendSchema
-  .pick({ id: true, to: true, reason: true })
-  .extend({ claimedAt: timestampSchema });
+const pendingSendSchema = locationSendSchema.pick({ id: true, to: true, reason: true }).extend({
+  claimedAt: timestampSchema,
+  /** While this is `true` in storage, the message has certainly not been sent. */
+  isLocating: z.boolean(),
+});
 
 export type PendingSend = z.infer<typeof pendingSendSchema>;
 

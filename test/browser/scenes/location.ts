@@ -36,7 +36,7 @@ function openPreview(context: SceneContext): Promise<void> {
 
 function openSettings(context: SceneContext, ...labels: string[]): Promise<void> {
   const { t } = context;
-  return tapButtons(context, t('home.settings'), t('location.settings.title'), ...labels);
+  return tapButtons(context, t('home.settings'), t('settings.location.title'), ...labels);
 }
 
 async function sendLocation(context: SceneContext): Promise<void> {
