@@ -74,7 +74,7 @@ export const backup = {
       'This is not a Porchlight backup, or it was saved again in another format. Choose the original file, whose name starts with “porchlight-backup”.',
     truncated: 'This backup is cut off: its end is missing. Copy it again, or choose another one.',
     invalid_syntax:
-      'The text of this backup was changed and can no longer be read. Choose the original file.',
+      'This backup was edited and is no longer valid JSON. Look for a stray comma, quote or comment, or choose the original file.',
     invalid_encoding:
       'Some letters in this backup cannot be read. Choose the original file, or save the edited one as UTF-8.',
     newer_version: 'This backup was made by a newer Porchlight. Update the app, then try again.',

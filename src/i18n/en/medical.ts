@@ -9,7 +9,7 @@ export const medical = {
   notEntered: 'Not entered',
   noKnownAllergies: 'No known allergies',
   dateAndAge: '{{date}} · age\u00a0{{age}}',
-  directiveNotice: 'Advance directive: see below',
+  directiveNotice: 'Advance directive below',
   countedHeading: '{{title}} ({{total}})',
   call: 'Call {{name}}',
   sections: {
@@ -46,7 +46,7 @@ export const medical = {
   },
   editor: {
     title: 'Edit Medical ID',
-    subtitle: 'Fill in what you know. Anyone who holds the phone can read it.',
+    subtitle: 'Fill in what you know.',
     fullName: 'Full name',
     photoHint: 'It shows a paramedic whose details these are.',
     dateHint: 'For example, {{example}}',
@@ -69,7 +69,8 @@ export const medical = {
     other: 'More for a paramedic',
     directiveHint:
       'Wishes about treatment or resuscitation, where the signed form is, and who may decide.',
-    notesHint: 'For example, implants, hearing or language. Up to {{maximum}} characters.',
+    notesHint:
+      'For example, implants, hearing or language. Anyone who holds the phone can read them. Up to {{maximum}} characters.',
     itemLabels: {
       allergies: 'Allergy {{number}}',
       conditions: 'Condition {{number}}',

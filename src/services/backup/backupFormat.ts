@@ -5,6 +5,7 @@ import { MAX_MEDICAL_LIST_LENGTH } from '../../constants/medical';
 import { appSlotSchema } from '../../storage/records/appSlot';
 import { createBoundedListSchema } from '../../storage/records/boundedList';
 import { contactSchema } from '../../storage/records/contact';
+import { timestampSchema } from '../../storage/records/fields';
 import { medicalRecordSchema, medicationSchema } from '../../storage/records/medical';
 import { settingsSchema } from '../../storage/records/settings';
 import {
@@ -33,6 +34,9 @@ export const setupSettingsSchema = settingsSchema.pick({
   showsMedicalIdOnLockScreen: true,
 });
 
+/** A smaller value is in seconds, and Medical ID would show it as a date in 1970. */
+const MIN_UPDATE_TIME = 1e11;
+
 const keywordSchema = z
   .string()
   .refine(keyword => findKeywordError(normalizeKeyword(keyword)) === null);
@@ -46,7 +50,9 @@ const setupSchema = z.strictObject({
   ),
   sosRecipients: createBoundedListSchema(sosRecipientSchema.strict(), MAX_SOS_RECIPIENTS),
   sosSettings: sosSettingsSchema.strict(),
-  medicalRecord: medicalRecordSchema.strict(),
+  medicalRecord: medicalRecordSchema
+    .extend({ updatedAt: timestampSchema.min(MIN_UPDATE_TIME).nullable() })
+    .strict(),
   medications: createBoundedListSchema(medicationSchema.strict(), MAX_MEDICAL_LIST_LENGTH),
   trustedRequesters: createBoundedListSchema(
     trustedRequesterSchema.strict(),
@@ -61,13 +67,29 @@ export type Setup = z.infer<typeof setupSchema>;
 
 export const SETUP_TABLE_NAMES = setupSchema.keyof().options;
 
+/** An ISO 8601 time with any offset, normalised to the UTC form that every engine parses. */
+const instantSchema = z
+  .string()
+  .transform(text => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(z.string().datetime({ offset: true }))
+  .transform(text => Date.parse(text))
+  .pipe(timestampSchema)
+  .transform(time => new Date(time).toISOString());
+
+/** One for each contact, and one for the medical record. */
+const MAX_PHOTO_COUNT = MAX_BACKUP_LIST_LENGTH + 1;
+
+/** Base64 JPEG data by `photoUri`. The count is checked before any entry. */
+const photosSchema = z
+  .custom(value => typeof value !== 'object' || Object.keys(value ?? {}).length <= MAX_PHOTO_COUNT)
+  .pipe(z.record(z.string()));
+
 export const backupSchema = z.strictObject({
   format: z.literal(BACKUP_FORMAT_NAME),
   version: z.literal(BACKUP_VERSION),
-  createdAt: z.string().datetime(),
+  createdAt: instantSchema,
   setup: setupSchema,
-  /** Base64 JPEG data by `photoUri`. */
-  photos: z.record(z.string()),
+  photos: photosSchema,
 });
 
 export type Backup = z.infer<typeof backupSchema>;
