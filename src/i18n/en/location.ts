@@ -46,8 +46,8 @@ export const location = {
     suspended: 'Sharing has not started',
     suspendedDetail: 'It starts once this phone allows all that it needs.',
     permissionMissing: 'Sharing needs a permission',
-    batteryLimited: 'Battery saving is on',
-    batteryLimitedDetail: 'Location texts may be late, or not sent.',
+    batteryLimited: 'Porchlight needs to keep running',
+    batteryLimitedDetail: 'Battery saving can delay or stop its texts.',
     allow: 'Allow',
     turnOn: 'Turn on',
     tryAgain: 'Try again',
@@ -70,7 +70,7 @@ export const location = {
       reason: 'It needs the location to say where this phone is.',
     },
     backgroundLocation: {
-      title: 'May it use the location all the time?',
+      title: 'Allow location all the time?',
       reason:
         'Choose “Allow all the time”, so that the phone can be found while it is in a pocket.',
     },
@@ -136,9 +136,10 @@ export const location = {
   },
   test: {
     title: 'Test with {{name}}',
-    sendStep: 'Ask {{name}} to text only the word “{{keyword}}” to this phone, from {{number}}.',
+    sendStep: 'Ask {{name}} to text only the word “{{keyword}}” to this phone.',
     checkStep: 'Check that a map link comes back, and that it shows this place.',
     waiting: 'Waiting for the text',
+    expectedSender: 'From {{number}}',
     throttled: 'This person has just asked. Wait 2 minutes first.',
     disabledTitle: '{{name}} is switched off',
     disabledDetail: 'Go back and switch them on first.',

@@ -2,13 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { StatusRow } from '../../components/StatusRow';
+import { AppText } from '../../components/AppText';
+import { BigButton } from '../../components/BigButton';
+import { Card } from '../../components/Card';
+import type { ColorName } from '../../constants/palettes';
 import { SPACING } from '../../constants/theme';
 import { useDisplayName } from '../../hooks/useDisplayName';
 import type { LocationSend } from '../../storage/records/locationSend';
 import { buildMapLink } from '../../utils/mapLink';
-import { OUTCOME_TONES } from './outcomeTones';
 import { useSharingText } from './useSharingText';
+
+const OUTCOME_COLORS: Record<LocationSend['outcome'], ColorName> = {
+  pending: 'secondaryText',
+  sent: 'accentText',
+  no_fix: 'warningText',
+  unconfirmed: 'warningText',
+  failed: 'errorText',
+  denied: 'errorText',
+};
 
 interface LocationLogEntryProps {
   entry: LocationSend;
@@ -25,32 +36,37 @@ export const LocationLogEntry = memo(function LocationLogEntryView({
   const navigation = useNavigation();
   const { formatDateTime } = useSharingText();
   const name = useDisplayName()({ phone });
-
-  const detailLines: string[] = [
-    t(`location.log.reasons.${reason}`, { dateTime: formatDateTime(sentAt) }),
-    t(`location.log.outcomes.${outcome}`),
-  ];
-  if (lat !== null && lng !== null) {
-    detailLines.push(buildMapLink({ lat, lng }));
-  }
   const canRetry = isLatestForRecipient && (outcome === 'failed' || outcome === 'denied');
-  const retryAction = {
-    label: t('common.retry'),
-    accessibilityLabel: t('location.log.retryLabel', { name }),
-    onPress: () => navigation.navigate('SendLocationPreview', { phone }),
-  };
+
   return (
-    <View style={styles.entry}>
-      <StatusRow
-        tone={OUTCOME_TONES[outcome]}
-        title={name}
-        detail={detailLines.join('\n')}
-        action={canRetry ? retryAction : undefined}
-      />
-    </View>
+    <Card style={styles.entry}>
+      <View accessible>
+        <AppText isBold>{name}</AppText>
+        <AppText variant="label">
+          {t(`location.log.reasons.${reason}`, { dateTime: formatDateTime(sentAt) })}
+        </AppText>
+        <AppText variant="label" color={OUTCOME_COLORS[outcome]} isBold>
+          {t(`location.log.outcomes.${outcome}`)}
+        </AppText>
+        {lat !== null && lng !== null && (
+          <AppText variant="caption" color="secondaryText">
+            {buildMapLink({ lat, lng })}
+          </AppText>
+        )}
+      </View>
+      {canRetry && (
+        <BigButton
+          label={t('common.retry')}
+          accessibilityLabel={t('location.log.retryLabel', { name })}
+          variant="outlined"
+          size="minimum"
+          onPress={() => navigation.navigate('SendLocationPreview', { phone })}
+        />
+      )}
+    </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  entry: { paddingTop: SPACING.gap },
+  entry: { marginTop: SPACING.gap, gap: SPACING.gap },
 });

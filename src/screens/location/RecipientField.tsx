@@ -13,7 +13,7 @@ import { useTextableContacts } from './useTextableContacts';
 interface RecipientFieldProps {
   contactIds: string[];
   onChange(contactIds: string[]): void;
-  /** How often a save was refused for want of a recipient. Each refusal shows the error. */
+  /** The number of saves rejected for empty `contactIds`. Each one scrolls to the error. */
   refusedSaveCount: number;
 }
 

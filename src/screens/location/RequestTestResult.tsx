@@ -1,11 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { Paragraph } from '../../components/Paragraph';
 import { ProgressRow } from '../../components/ProgressRow';
-import { StatusRow } from '../../components/StatusRow';
+import { StatusRow, type StatusTone } from '../../components/StatusRow';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStoredData } from '../../hooks/useStoredData';
 import type { LocationSend } from '../../storage/records/locationSend';
-import { OUTCOME_TONES } from './outcomeTones';
+
+const OUTCOME_TONES: Record<LocationSend['outcome'], StatusTone> = {
+  pending: 'pending',
+  sent: 'success',
+  no_fix: 'warning',
+  unconfirmed: 'warning',
+  failed: 'error',
+  denied: 'error',
+};
 
 /** Follows the reply to a request that has arrived from `phone`. */
 export function RequestTestResult({ phone }: { phone: string }) {

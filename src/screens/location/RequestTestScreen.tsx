@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Paragraph } from '../../components/Paragraph';
 import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
-import { useRegion } from '../../hooks/useRegion';
 import { useStoredData } from '../../hooks/useStoredData';
-import { formatPhoneNumber } from '../../utils/phoneNumber';
 import type { ScreenProps } from '../navigation/RouteDefinition';
 import { NumberedSteps } from '../safety/NumberedSteps';
 import { RequestTestProgress } from './RequestTestProgress';
@@ -17,7 +15,6 @@ const RCS_STEP_NAMES = ['openMessages', 'openSettings', 'turnOff'] as const;
 
 export function RequestTestScreen({ route }: ScreenProps<LocationRouteParams['RequestTest']>) {
   const { t } = useTranslation();
-  const region = useRegion();
   const keyword = useStoredData(data => data.settings.keyword);
   const requester = useStoredData(data =>
     data.trustedRequesters.find(({ id }) => id === route.params.requesterId),
@@ -32,11 +29,6 @@ export function RequestTestScreen({ route }: ScreenProps<LocationRouteParams['Re
 
   const { name, phone } = requester;
   const hasRequestArrived = lastRequest !== requestBeforeTest;
-  const sendStep = t('location.test.sendStep', {
-    name,
-    keyword,
-    number: formatPhoneNumber(phone, region),
-  });
   return (
     <Screen title={t('location.test.title', { name })}>
       <SharingWarning />
@@ -45,7 +37,7 @@ export function RequestTestScreen({ route }: ScreenProps<LocationRouteParams['Re
       ) : (
         <>
           <Paragraph variant="body" color="text">
-            {sendStep}
+            {t('location.test.sendStep', { name, keyword })}
           </Paragraph>
           <RequestTestProgress requester={requester} lastRequest={lastRequest} />
           <SectionHeading>{t('location.test.rcsHeading')}</SectionHeading>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { BigButton } from '../../components/BigButton';
 import { ButtonRow } from '../../components/ButtonRow';
+import { Paragraph } from '../../components/Paragraph';
 import { SwitchRow } from '../../components/SwitchRow';
 import { MINUTE_MS } from '../../constants/time';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -54,15 +55,15 @@ export function ScheduleItem({ schedule, number }: ScheduleItemProps) {
     }
   }
 
-  const detailLines = [formatTiming(schedule)];
+  const statusLines: string[] = [];
   if (schedule.lastSentAt !== null) {
-    detailLines.push(
+    statusLines.push(
       t('location.schedules.lastSent', { dateTime: formatDateTime(schedule.lastSentAt) }),
     );
   }
   if (schedule.enabled && !isSuspended) {
     const { sendTime } = findUnclaimedSlot(clock, schedule, slotClaims, getCurrentInstant(clock));
-    detailLines.push(
+    statusLines.push(
       t('location.schedules.nextSend', { dateTime: formatDateTime(Math.max(time, sendTime)) }),
     );
   }
@@ -74,10 +75,11 @@ export function ScheduleItem({ schedule, number }: ScheduleItemProps) {
           joinNames(findTextableContacts({ contacts }, schedule.contactIds)) ||
           t('location.schedules.nobody')
         }
-        detail={detailLines.join('\n')}
+        detail={formatTiming(schedule)}
         isOn={schedule.enabled}
         onChange={setEnabled}
       />
+      {statusLines.length > 0 && <Paragraph variant="caption">{statusLines.join('\n')}</Paragraph>}
       <ButtonRow>
         <BigButton
           label={t('common.edit')}

@@ -2,10 +2,8 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { BigButton } from '../../components/BigButton';
-import { Card } from '../../components/Card';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { ProgressRow } from '../../components/ProgressRow';
 import { Screen } from '../../components/Screen';
@@ -16,6 +14,7 @@ import { useStoredData } from '../../hooks/useStoredData';
 import { MANUAL_NOTES, type ManualNote } from '../../services/sharing/locationMessages';
 import type { ScreenProps } from '../navigation/RouteDefinition';
 import { ManualSendStatusRow } from './ManualSendStatusRow';
+import { MessagePreview } from './MessagePreview';
 import { MissingFixRow } from './MissingFixRow';
 import type { LocationRouteParams } from './routes';
 import { ScrollTarget } from './ScrollTarget';
@@ -80,12 +79,7 @@ export function SendLocationPreviewScreen({
           detail={t('location.send.locatingDetail')}
         />
       ) : (
-        <Card accessible>
-          <AppText variant="caption" color="accentText" isBold>
-            {t('location.send.messageLabel')}
-          </AppText>
-          <AppText variant="label">{body}</AppText>
-        </Card>
+        <MessagePreview body={body} />
       )}
       {isIdle && !isLocating && (
         <ChoiceGroup

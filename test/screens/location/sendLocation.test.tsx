@@ -18,7 +18,7 @@ test('the text that is sent is the preview, with the chosen note', async () => {
   const phone = await openPreview();
 
   await phone.tap(screen.getByRole('radio', { name: 'Please pick me up' }));
-  expect(screen.getByText(expectedBody)).toBeOnTheScreen();
+  expect(screen.getByTestId('message-body')).toHaveTextContent(expectedBody);
   await tapButtons(phone, 'Send');
 
   expect(phone.getTexts()).toMatchObject([{ to: DAVID.phone, body: expectedBody }]);
