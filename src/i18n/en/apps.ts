@@ -20,7 +20,7 @@ export const apps = {
   editor: {
     title: 'Edit apps',
     hint: 'Tap an app to replace, move or remove it.',
-    areas: { home: 'On Home', page: 'On More Apps' },
+    areas: { home: 'On Home', page: 'On More Apps ({{number}} of {{limit}})' },
     tile: {
       home: '{{label}}, Home slot {{number}}',
       page: '{{label}}, More Apps tile {{number}}',
@@ -63,7 +63,7 @@ export const apps = {
     isNotDefaultDetail: 'It works as an ordinary app, so SOS is only there while it is open.',
     request: 'Set as home screen',
     release: 'Use another home screen',
-    releaseHint: 'For a short visit to the standard home, tap Switch Home on Home instead.',
+    releaseHint: 'To only visit the standard home, use the Switch Home button.',
     releaseTitle: 'Use another home screen?',
     releaseMessage:
       'The Home key will no longer lead to SOS. Porchlight keeps everything that you set up.',

@@ -5,7 +5,7 @@ import { PressTarget } from '../../components/PressTarget';
 import { RADII, SPACING } from '../../constants/theme';
 import { createStyleHook, useTheme } from '../../hooks/useTheme';
 import { AppIcon } from './AppIcon';
-import { getDockIconSize, PAGE_ICON_SIZE } from './appLayout';
+import { canWrapPageLabel, getDockIconSize, PAGE_ICON_SIZE } from './appLayout';
 
 interface AppTileProps {
   label: string;
@@ -29,6 +29,7 @@ export function AppTile({
   const styles = useStyles();
   const theme = useTheme();
   const variant = isCompact ? 'compact' : 'label';
+  const canWrap = isUninstalled || (!isCompact && canWrapPageLabel(theme, label));
   return (
     <PressTarget
       label={accessibilityLabel}
@@ -40,7 +41,7 @@ export function AppTile({
       ) : (
         <AppIcon iconUri={iconUri} size={isCompact ? getDockIconSize(theme) : PAGE_ICON_SIZE} />
       )}
-      <AppText variant={variant} align="center" isBold={!isCompact} isSingleLine={!isUninstalled}>
+      <AppText variant={variant} align="center" isBold={!isCompact} isSingleLine={!canWrap}>
         {isUninstalled ? t('apps.removed') : label}
       </AppText>
     </PressTarget>
@@ -56,6 +57,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: RADII.field,
   },
   card: {
+    justifyContent: 'flex-start',
     gap: SPACING.tiny,
     paddingHorizontal: 2,
     paddingTop: SPACING.small,
@@ -65,5 +67,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderColor: colors.controlBorder,
     backgroundColor: colors.control,
   },
-  uninstalled: { backgroundColor: colors.track },
+  uninstalled: { justifyContent: 'center', backgroundColor: colors.track },
 }));

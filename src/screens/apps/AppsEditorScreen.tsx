@@ -8,9 +8,10 @@ import { ScreenFrame } from '../../components/ScreenFrame';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { ScrollGestureArea } from '../../components/ScrollGestureArea';
 import { SectionHeading } from '../../components/SectionHeading';
+import { APP_SLOT_COUNTS } from '../../constants/limits';
 import { SPACING } from '../../constants/theme';
 import { useDialogs } from '../../hooks/useDialogs';
-import { useServices } from '../../hooks/useServices';
+import { useStoredData } from '../../hooks/useStoredData';
 import { useTheme } from '../../hooks/useTheme';
 import { findEmptyIndex } from '../../services/apps/appSlots';
 import { AppPage } from './AppPage';
@@ -23,13 +24,14 @@ export function AppsEditorScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const { store } = useServices();
   const { showMessage } = useDialogs();
   const { contentWidth } = useTheme();
+  const slots = useStoredData(data => data.appSlots);
+  const pageAppCount = slots.filter(slot => slot.area === 'page').length;
   const [selectedApp, setSelectedApp] = useState<SlotApp | null>(null);
 
   async function addPageApp(): Promise<void> {
-    const index = findEmptyIndex(store.getData().appSlots, 'page');
+    const index = findEmptyIndex(slots, 'page');
     if (index === null) {
       await showMessage({ title: t('apps.editor.pageFull') });
     } else {
@@ -43,7 +45,9 @@ export function AppsEditorScreen() {
       <Paragraph>{t('apps.editor.hint')}</Paragraph>
       <SectionHeading>{t('apps.editor.areas.home')}</SectionHeading>
       <Dock width={contentWidth} isEditing onAppPress={setSelectedApp} />
-      <SectionHeading>{t('apps.editor.areas.page')}</SectionHeading>
+      <SectionHeading>
+        {t('apps.editor.areas.page', { number: pageAppCount, limit: APP_SLOT_COUNTS.page })}
+      </SectionHeading>
     </ScrollGestureArea>
   );
   const addButton = (

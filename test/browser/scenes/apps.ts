@@ -1,4 +1,4 @@
-import { createApp, SAMPLE_APPS } from '../../../dev/presets/apps';
+import { createApp, createAppSlots, SAMPLE_APPS } from '../../../dev/presets/apps';
 import { NO_PIN_SETTINGS } from '../../../dev/presets/samplePin';
 import type { Scene, SceneContext } from './Scene';
 
@@ -39,16 +39,25 @@ async function openPicker(context: SceneContext) {
 
 async function openHomeRoleSettings({ page, phone, t }: SceneContext) {
   await phone.tap(page.getByRole('button', { name: t('home.settings'), exact: true }));
-  await phone.tap(page.getByRole('button', { name: t('apps.homeRole.title') }));
+  await phone.tap(page.getByRole('button', { name: t('settings.homeRole.title') }));
   await page.getByRole('heading', { name: t('apps.homeRole.title'), exact: true }).waitFor();
 }
 
-const APPS_AFTER_UNINSTALL = SAMPLE_APPS.filter(app => !['Radio', 'Books'].includes(app.label));
+const DOCK_APPS = ['Phone', 'Messages', 'Radio', 'Calendar'].map(createApp);
+const PAGE_APPS = ['Bank', 'Radio', 'Bus and Train Times', 'Taschenrechner', 'Video Calls'].map(
+  createApp,
+);
+
+/** Long labels, an uninstalled app and an empty slot, in both areas. */
+const MIXED_TILES_SETUP = {
+  data: { appSlots: [...createAppSlots('home', DOCK_APPS), ...createAppSlots('page', PAGE_APPS)] },
+  state: { apps: [...DOCK_APPS, ...PAGE_APPS].filter(app => app.label !== 'Radio') },
+};
 
 export const appScenes: Scene[] = [
   {
-    name: 'dock-app-removed',
-    setup: { state: { apps: APPS_AFTER_UNINSTALL } },
+    name: 'dock-mixed-tiles',
+    setup: MIXED_TILES_SETUP,
     open: ({ page, t }) => page.getByText(t('apps.removed')).waitFor(),
   },
   {
@@ -57,10 +66,9 @@ export const appScenes: Scene[] = [
     open: context =>
       openByButtons(context, ['Radio'], context.t('apps.launchFailedTitle', { label: 'Radio' })),
   },
-  { name: 'more-apps', setup: { state: { apps: APPS_AFTER_UNINSTALL } }, open: openMoreApps },
-  { name: 'more-apps-empty', setup: { data: { appSlots: [] } }, open: openMoreApps },
+  { name: 'more-apps', setup: MIXED_TILES_SETUP, open: openMoreApps },
   {
-    name: 'more-apps-empty-tiles-hidden',
+    name: 'more-apps-empty',
     setup: { data: { appSlots: [], settings: { hidesEmptyTiles: true } } },
     open: openMoreApps,
   },
@@ -83,9 +91,8 @@ export const appScenes: Scene[] = [
       await openByButtons(context, [context.t('common.add')], context.t('apps.editor.pageFull'));
     },
   },
-  { name: 'app-picker', setup: { data: NO_PIN_DATA }, open: openPicker },
   {
-    name: 'app-picker-long-and-duplicate-labels',
+    name: 'app-picker',
     setup: {
       data: NO_PIN_DATA,
       state: {
