@@ -1,0 +1,91 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import type { PhonePatch } from '../../dev/phone/PhoneConfig';
+import { createApp, createAppSlots } from '../../dev/presets/apps';
+import { NO_PIN_SETTINGS } from '../../dev/presets/samplePin';
+import type { AppSlot } from '../../src/storage/records/appSlot';
+import { renderApp } from '../support/renderApp';
+
+const ACCENTED_APPS = ['Zoom', 'Öffi', 'Ça va'].map(createApp);
+
+// FlatList renders batches from a JS timer, which would fire outside `act`.
+jest.useFakeTimers();
+
+function getButton(name: string) {
+  return screen.getByRole('button', { name });
+}
+
+async function openPicker(state: PhonePatch = {}, appSlots: AppSlot[] = []) {
+  const phone = await renderApp({ data: { appSlots, settings: NO_PIN_SETTINGS }, state });
+  await phone.tap(getButton('Tap to add an app, Home slot 5'));
+  return phone;
+}
+
+test('an empty slot asks for the PIN', async () => {
+  const phone = await renderApp({ data: { appSlots: [] } });
+  await phone.tap(getButton('Tap to add an app, Home slot 1'));
+  expect(screen.getByText(phone.getServices().i18n.t('pin.promptTitle'))).toBeOnTheScreen();
+});
+
+test.each([
+  ['OFFI', 'Öffi'],
+  [' ca  va ', 'Ça va'],
+])('the search %j finds only %s', async (query, expectedLabel) => {
+  await openPicker({ apps: ACCENTED_APPS });
+  fireEvent.changeText(screen.getByLabelText('Search'), query);
+  expect(getButton(expectedLabel)).toBeOnTheScreen();
+  expect(screen.queryByText('Zoom')).toBeNull();
+});
+
+test('a search with no match says so', async () => {
+  await openPicker();
+  fireEvent.changeText(screen.getByLabelText('Search'), 'xyz');
+  expect(screen.getByText('Nothing found')).toBeOnTheScreen();
+});
+
+test('only apps in the target area are marked', async () => {
+  await openPicker({}, [
+    ...createAppSlots('home', [createApp('Bank')]),
+    ...createAppSlots('page', [createApp('Books')]),
+  ]);
+  expect(getButton('Bank, Added')).toBeOnTheScreen();
+  expect(screen.getAllByText('Added')).toHaveLength(1);
+});
+
+test.each(['Phone', 'Contacts'])('%s opens its own activity of a shared package', async label => {
+  const apps = ['Phone', 'Contacts'].map(name => ({
+    packageName: 'com.example.dialer',
+    activityName: `${name}Activity`,
+    label: name,
+  }));
+  const phone = await openPicker({ apps });
+  await phone.tap(getButton(label));
+  await phone.tap(getButton(label));
+  expect(phone.getSurface()).toMatchObject({ kind: 'app', activityName: `${label}Activity` });
+});
+
+test('two apps with one label show their package names', async () => {
+  await openPicker({
+    apps: [createApp('Bank'), { packageName: 'org.example.savings', label: 'Bank' }],
+  });
+  expect(getButton('Bank, com.example.bank')).toBeOnTheScreen();
+  expect(getButton('Bank, org.example.savings')).toBeOnTheScreen();
+});
+
+test('an app installed while the picker is open appears', async () => {
+  const phone = await openPicker({ apps: ACCENTED_APPS });
+  await phone.set({ apps: [...ACCENTED_APPS, createApp('Chess')] });
+  expect(getButton('Chess')).toBeOnTheScreen();
+});
+
+test('Retry lists the apps after a failed scan', async () => {
+  const phone = await openPicker({ isAppScanFailing: true });
+  await phone.set({ isAppScanFailing: false });
+  await phone.tap(getButton('Retry'));
+  expect(getButton('Bank')).toBeOnTheScreen();
+});
+
+test('a failed write is shown', async () => {
+  const phone = await openPicker({ isStorageWriteFailing: true });
+  await phone.tap(getButton('Bank'));
+  expect(screen.getByText('That was not saved')).toBeOnTheScreen();
+});
