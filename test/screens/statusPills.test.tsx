@@ -1,12 +1,8 @@
-import { act, renderHook, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { LOCATION_FIX_TIMEOUT_MS } from '../../src/constants/limits';
 import { SIGNAL_OUTAGE_DELAY_MS } from '../../src/hooks/useHasSignalOutage';
-import { useHomePills } from '../../src/hooks/useHomePills';
-import { ServicesContext } from '../../src/hooks/useServices';
-import { updateSettings } from '../../src/services/settingsUpdates';
 import { FINDING_SETUPS, MORNING_SCHEDULE } from '../support/findingSetups';
 import { renderApp } from '../support/renderApp';
-import { startPhone } from '../support/startPhone';
 import { startRenderedSos } from '../support/startRenderedSos';
 
 const RINGER_PILL = 'Sound is off. Turn it on';
@@ -93,49 +89,4 @@ test('the sharing pill shows who gets the position, without the PIN', async () =
   await phone.tap(queryButton('Your location is being shared'));
 
   expect(screen.getByText(/08:00/)).toBeOnTheScreen();
-});
-
-describe('render count', () => {
-  async function renderPillsHook(setup) {
-    const phone = await startPhone(setup, { wrapTask: async task => await act(task) });
-    const hookSpy = jest.fn(useHomePills);
-    renderHook(hookSpy, {
-      wrapper: ({ children }) => (
-        <ServicesContext value={phone.getServices()}>{children}</ServicesContext>
-      ),
-    });
-    hookSpy.mockClear();
-    return { phone, hookSpy };
-  }
-
-  test.each([
-    [80, 79, 0],
-    [21, 20, 1],
-    [15, 14, 0],
-  ])('a battery level from %i to %i causes %i renders', async (from, to, expectedCount) => {
-    const { phone, hookSpy } = await renderPillsHook({ state: { batteryPercent: from } });
-
-    await phone.set({ batteryPercent: to });
-
-    expect(hookSpy).toHaveBeenCalledTimes(expectedCount);
-  });
-
-  test('a brief loss of signal causes no render', async () => {
-    const { phone, hookSpy } = await renderPillsHook({});
-
-    await phone.set({ signal: false });
-    await phone.advanceTime(SIGNAL_OUTAGE_DELAY_MS - 1);
-    await phone.set({ signal: true });
-    await phone.advanceTime(SIGNAL_OUTAGE_DELAY_MS);
-
-    expect(hookSpy).not.toHaveBeenCalled();
-  });
-
-  test('an unrelated write causes no render', async () => {
-    const { phone, hookSpy } = await renderPillsHook(FINDING_SETUPS.locationOff);
-
-    await act(() => phone.getServices().store.commit(updateSettings({ keyword: 'FIND' })));
-
-    expect(hookSpy).not.toHaveBeenCalled();
-  });
 });

@@ -149,7 +149,7 @@ const RULES = {
 
 export type FindingName = keyof typeof RULES;
 
-export const FINDING_NAMES = Object.keys(RULES) as FindingName[];
+const FINDING_NAMES = Object.keys(RULES) as FindingName[];
 
 export interface Finding {
   name: FindingName;

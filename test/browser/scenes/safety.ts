@@ -9,6 +9,11 @@ import {
 } from '../../support/findingSetups';
 import type { Scene, SceneContext } from './Scene';
 
+const RETRYING_SOS_SETUP = removeSetupPin({
+  data: { sosSettings: { mode: 'sms' } },
+  state: { isAirplaneModeOn: true },
+});
+
 function tapButton({ page, phone }: SceneContext, name: string): Promise<void> {
   return phone.tap(page.getByRole('button', { name }));
 }
@@ -29,6 +34,16 @@ async function startRemedy(context: SceneContext, findingName: FindingName): Pro
   const finding = t(`safety.findings.${findingName}`);
   await tapButton(context, finding);
   await tapButton(context, t('safety.fixLabel', { finding }));
+}
+
+/** Completes an SOS hold, and returns to Home. */
+async function startSos({ page, phone, t }: SceneContext): Promise<void> {
+  await page.getByText(t('sos.button.hint', { count: 3 })).hover();
+  await page.mouse.down();
+  await page.getByRole('button', { name: t('sos.status.safe') }).waitFor();
+  await page.mouse.up();
+  await phone.pressBack();
+  await page.getByRole('button', { name: t('safety.pills.sosRetrying') }).waitFor();
 }
 
 function createCheckScene(name: string, setup?: PhoneSetup): Scene {
@@ -138,6 +153,17 @@ export const safetyScenes: Scene[] = [
     setup: removeSetupPin({ data: { sosRecipients: ANNA_AND_EMERGENCY_RECIPIENTS } }),
     async open(context) {
       await openSafetyCheck(context);
+      await tapButton(context, context.t('safety.sendTestSos'));
+      await waitForHeading(context, context.t('safety.testSos.title'));
+    },
+  },
+  { name: 'home-pills-sos', setup: RETRYING_SOS_SETUP, open: startSos },
+  {
+    name: 'test-sos-during-real-sos',
+    setup: RETRYING_SOS_SETUP,
+    async open(context) {
+      await startSos(context);
+      await tapButton(context, context.t('safety.findings.airplaneMode'));
       await tapButton(context, context.t('safety.sendTestSos'));
       await waitForHeading(context, context.t('safety.testSos.title'));
     },
