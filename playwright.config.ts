@@ -15,7 +15,7 @@ export default defineConfig({
     baseURL,
     viewport: { width: 360, height: 800 },
     actionTimeout: 20_000,
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
     screenshot: 'only-on-failure',
   },
   webServer: {

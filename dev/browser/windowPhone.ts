@@ -17,7 +17,7 @@ export function createWindowPhone(system: PhoneSystem) {
   /** Changes the running app's settings without leaving the open screen. */
   async function setAppSettings(changes: Partial<Settings>): Promise<void> {
     const { store } = await system.processes.ensureRunning().services;
-    await store.commit(updateSettings(changes));
+    await store.apply(updateSettings(changes));
   }
 
   return {

@@ -51,7 +51,7 @@ test('the dialer of a background app that is not the default home is dropped sil
   expect(phone.getSurface()).toEqual({ kind: 'standardHome' });
 });
 
-test('the call state is hidden without the phone permission', async () => {
+test('without the phone permission, the call state can be polled but fires no event', async () => {
   const { phone, device } = await startBarePhone({ state: { permissions: { phone: false } } });
   const handler = jest.fn();
   device.dialer.onCallStateChange(handler);
@@ -59,7 +59,7 @@ test('the call state is hidden without the phone permission', async () => {
   await phone.receiveCall(ANNA.phone);
 
   expect(handler).not.toHaveBeenCalled();
-  expect(device.dialer.getCallState()).toBe('idle');
+  expect(device.dialer.getCallState()).toBe('ringing');
 });
 
 test('a call outlives the process that placed it', async () => {

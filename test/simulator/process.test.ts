@@ -94,8 +94,8 @@ test('a reboot restarts the uptime under a new boot count', async () => {
 describe('on a phone that restarts killed services', () => {
   const setup = { state: { serviceRestartDelayMs: 1000 } };
 
-  test('a message that was being handled is delivered again', async () => {
-    const { phone, device, handleIncoming } = await startBarePhone(setup);
+  test('a message that was being handled comes back as an alarm wake', async () => {
+    const { phone, device, handleIncoming, handleWake } = await startBarePhone(setup);
     handleIncoming.mockImplementationOnce(() => sleep(device.clock, MINUTE_MS));
     device.sms.setIncomingFilter(['5550101']);
     await phone.receiveText(ANNA.phone, 'where');
@@ -103,7 +103,8 @@ describe('on a phone that restarts killed services', () => {
     await phone.kill();
     await phone.advanceTime(1000);
 
-    expect(handleIncoming).toHaveBeenCalledTimes(2);
+    expect(handleIncoming).toHaveBeenCalledTimes(1);
+    expect(handleWake.mock.calls).toEqual([['alarm']]);
   });
 
   test('an idle process stays dead', async () => {

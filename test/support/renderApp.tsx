@@ -30,7 +30,9 @@ export async function renderApp(setup?: PhoneSetup) {
   async function tap(element: ReactTestInstance): Promise<void> {
     await phone.advanceTime(PRESS_DEBOUNCE_MS);
     fireEvent(element, 'responderGrant', TOUCH_EVENT);
-    fireEvent(element, 'responderRelease', TOUCH_EVENT);
+    await act(async () => {
+      fireEvent(element, 'responderRelease', TOUCH_EVENT);
+    });
     await phone.advanceTime(0);
   }
 

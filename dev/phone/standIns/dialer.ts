@@ -41,7 +41,7 @@ export function createDialer(system: PhoneSystem, process: AppProcess): Dialer {
         surfaces.showSurface({ kind: 'call' });
       }
     },
-    getCallState: () => (calls.canAppReadCallState() ? calls.getCallState() : 'idle'),
+    getCallState: calls.getCallState,
     onCallStateChange: process.callStateChange.subscribe,
   };
 }

@@ -4,7 +4,7 @@ import type { Unsubscribe } from '../../../src/device/Unsubscribe';
 import type { Kernel } from './kernel';
 import type { ProcessManager } from './processManager';
 
-/** Kotlin re-arms a fired alarm, so that a process that dies before `setAlarm` is woken again. */
+/** Kotlin re-arms on each wake, so that a process that dies before `setAlarm` is woken again. */
 const ALARM_RETRY_MS = 5 * MINUTE_MS;
 
 export interface AlarmManager {
@@ -22,7 +22,9 @@ export function createAlarmManager(
   let cancelTimer: Unsubscribe | undefined;
 
   function sendBroadcast(reason: WakeReason): void {
-    if (state.getState().alarmTime !== null) {
+    const { alarmTime } = state.getState();
+    if (alarmTime !== null) {
+      setAlarm(Math.min(alarmTime, getWallTime() + ALARM_RETRY_MS));
       processes.runHeadlessTask(process => process.wake.emit(reason));
     }
   }

@@ -18,7 +18,7 @@ export function createCallManager(kernel: Kernel, surfaces: SurfaceStack) {
   function setCall(call: ActiveCall | null): void {
     const previousCallState = getCallState();
     state.setState({ call });
-    if (getCallState() !== previousCallState && canAppReadCallState()) {
+    if (getCallState() !== previousCallState && canAppReceiveCallEvents()) {
       kernel.getProcess()?.callStateChange.emit(getCallState());
     }
     if (call === null) {
@@ -28,7 +28,7 @@ export function createCallManager(kernel: Kernel, surfaces: SurfaceStack) {
     }
   }
 
-  function canAppReadCallState(): boolean {
+  function canAppReceiveCallEvents(): boolean {
     const { permissions, apiLevel } = state.getState();
     return permissions.phone || apiLevel < 31;
   }
@@ -91,5 +91,5 @@ export function createCallManager(kernel: Kernel, surfaces: SurfaceStack) {
     scheduleTransition(state.getState().callDurationMs, endCall);
   }
 
-  return { getCallState, canAppReadCallState, placeCall, receiveCall, pressCallButton, endCall };
+  return { getCallState, placeCall, receiveCall, pressCallButton, endCall };
 }

@@ -33,8 +33,6 @@ export function createProcessManager(
   createServices: (device: Device) => Promise<Services>,
 ): ProcessManager {
   let processCount = 0;
-  /** Android redelivers every task since the service started, including the finished ones. */
-  let serviceTasks: HeadlessTask[] = [];
   let cancelRestartTimer: Unsubscribe | undefined;
 
   function startProcess(): RunningApp {
@@ -57,9 +55,6 @@ export function createProcessManager(
 
   function releaseService(job: ForegroundJob): void {
     runtime.setState({ foregroundJobs: getJobs().filter(other => other !== job) });
-    if (getJobs().length === 0) {
-      serviceTasks = [];
-    }
   }
 
   async function runForegroundJob<Result>(kind: ForegroundJob['kind'], job: () => Promise<Result>) {
@@ -76,17 +71,15 @@ export function createProcessManager(
 
   function runHeadlessTask(task: HeadlessTask): void {
     const { process, services } = ensureRunning();
-    serviceTasks.push(task);
     runForegroundJob('wake', async () => {
       await Promise.allSettled([services]);
       await Promise.allSettled(task(process));
     });
   }
 
-  function restartService(redeliveredTasks: HeadlessTask[]): void {
-    // A redelivered job has no handler in the new process, and only starts it.
-    runHeadlessTask(() => []);
-    redeliveredTasks.forEach(runHeadlessTask);
+  /** Kotlin turns each redelivered task into an alarm wake, so that no SMS is handled twice. */
+  function restartService(killedJobs: ForegroundJob[]): void {
+    killedJobs.forEach(() => runHeadlessTask(process => process.wake.emit('alarm')));
   }
 
   function cancelServiceRestart(): void {
@@ -95,10 +88,12 @@ export function createProcessManager(
 
   function killProcess(): void {
     const { serviceRestartDelayMs } = state.getState();
-    const tasks = serviceTasks.splice(0);
-    if (serviceRestartDelayMs !== null && getJobs().length > 0) {
+    const killedJobs = getJobs();
+    if (serviceRestartDelayMs !== null && killedJobs.length > 0) {
       cancelServiceRestart();
-      cancelRestartTimer = scheduler.schedule(serviceRestartDelayMs, () => restartService(tasks));
+      cancelRestartTimer = scheduler.schedule(serviceRestartDelayMs, () =>
+        restartService(killedJobs),
+      );
     }
     getProcess()?.markDead();
     runtime.setState(NO_PROCESS);
