@@ -42,7 +42,7 @@ test.each([
   ['without the phone permission', TOM.phone, { permissions: { phone: false } }],
 ])('%s, Call opens the dialer as the screen says', async (_description, number, state) => {
   const phone = await openContactAction({ phone: number }, state);
-  expect(screen.getByText('Tap Call, then press the green button.')).toBeVisible();
+  expect(screen.getByText('Tap Call, then the next green button.')).toBeVisible();
   await phone.tap(screen.getByLabelText('Call'));
   expect(phone.log()).toMatchObject([{ kind: 'dialer', to: number }]);
 });

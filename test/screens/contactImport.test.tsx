@@ -15,7 +15,7 @@ async function openAddressBook(state?: PhonePatch) {
     await phone.tapButton(new RegExp(`^${name}`));
   }
 
-  await phone.tapButton('Choose from contacts');
+  await phone.tapButton('Pick from contacts');
   return { ...phone, selectEntry };
 }
 
@@ -51,7 +51,7 @@ test('an imported photo still shows after the permission is revoked and the app 
 test('a second import does not keep the photo of the first', async () => {
   const phone = await openAddressBook();
   await phone.selectEntry(SAMUEL.fullName);
-  await phone.tapButton('Choose from contacts');
+  await phone.tapButton('Pick from contacts');
   await phone.selectEntry('Corner Pharmacy');
   await phone.tapButton('Save');
   expect(phone.findStoredContact('Corner Pharmacy').photoUri).toBeNull();
@@ -101,7 +101,7 @@ test('5,000 entries mount about one screen of rows', async () => {
 test('the Back key returns from the address book to the draft', async () => {
   const phone = await openContactEditor(null);
   fillFields({ Name: 'Rosa' });
-  await phone.tapButton('Choose from contacts');
+  await phone.tapButton('Pick from contacts');
   await phone.pressBack();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Rosa');
 });
@@ -109,7 +109,7 @@ test('the Back key returns from the address book to the draft', async () => {
 test('a failed read can be retried', async () => {
   const phone = await openContactEditor(null);
   await phone.injectFault({ method: 'addressBook.listEntries', effect: 'reject', callCount: 1 });
-  await phone.tapButton('Choose from contacts');
+  await phone.tapButton('Pick from contacts');
   await phone.tapButton('Retry');
   expect(screen.getByText('Corner Pharmacy')).toBeOnTheScreen();
 });

@@ -1,26 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { BigButton } from '../../components/BigButton';
-import { Portrait } from '../../components/Portrait';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
-import { RADII } from '../../constants/theme';
 import { useContactActions } from '../../hooks/useContactActions';
 import { useDeviceStatus } from '../../hooks/useDeviceStatus';
 import { useStoredData } from '../../hooks/useStoredData';
-import { createStyleHook, useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/useTheme';
 import { isTextableContact } from '../../services/people';
 import { isEmergencyNumber } from '../../utils/emergencyNumbers';
 import { estimateTextWidth } from '../../utils/textWidth';
 import type { ScreenProps } from '../navigation/RouteDefinition';
+import { LargePortrait } from './LargePortrait';
 import type { ContactRouteParams } from './routes';
 
-const MIN_PHOTO_HEIGHT = 88;
+/** A name that is longer than this at the display size gets smaller text. */
+const MAX_DISPLAY_LINE_COUNT = 1.5;
 
 export function ContactActionScreen({ route }: ScreenProps<ContactRouteParams['ContactAction']>) {
   const { contactId } = route.params;
   const { t } = useTranslation();
-  const styles = useStyles();
   const { contentWidth, fontSizes, isShortViewport } = useTheme();
   const navigation = useNavigation();
   const { callNumber, composeSms, composeEmail } = useContactActions();
@@ -34,7 +33,8 @@ export function ContactActionScreen({ route }: ScreenProps<ContactRouteParams['C
   const hasDetails = phone !== null || email !== null;
   const opensDialer = phone !== null && (isEmergencyNumber(phone) || !hasPhonePermission);
   const dialerHint = opensDialer ? t('contacts.action.dialerHint') : undefined;
-  const isLongName = estimateTextWidth(name, fontSizes.display) > 1.5 * contentWidth;
+  const isLongName =
+    estimateTextWidth(name, fontSizes.display) > MAX_DISPLAY_LINE_COUNT * contentWidth;
 
   const actions = (
     <>
@@ -71,8 +71,8 @@ export function ContactActionScreen({ route }: ScreenProps<ContactRouteParams['C
     </>
   );
   return (
-    <Screen actions={actions} contentStyle={styles.content}>
-      <Portrait photoUri={photoUri} placeholderSize={MIN_PHOTO_HEIGHT} style={styles.portrait} />
+    <Screen actions={actions}>
+      <LargePortrait photoUri={photoUri} />
       <ScreenTitle
         title={name}
         subtitle={hasDetails ? dialerHint : t('contacts.action.noDetails')}
@@ -82,13 +82,3 @@ export function ContactActionScreen({ route }: ScreenProps<ContactRouteParams['C
     </Screen>
   );
 }
-
-const useStyles = createStyleHook(({ contentWidth }) => ({
-  content: { justifyContent: 'center' },
-  portrait: {
-    flexGrow: 1,
-    minHeight: MIN_PHOTO_HEIGHT,
-    maxHeight: contentWidth,
-    borderRadius: RADII.dock,
-  },
-}));

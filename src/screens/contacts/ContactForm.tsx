@@ -1,6 +1,6 @@
-import { Fragment } from 'react';
+import { Fragment, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import { BigButton } from '../../components/BigButton';
 import { ErrorText } from '../../components/ErrorText';
 import { PhoneField } from '../../components/PhoneField';
@@ -26,6 +26,7 @@ export function ContactForm({ editor, isImportDenied, onStartImport }: ContactFo
   const { t } = useTranslation();
   const { initialContact, isNew, draft, errors, updateDraft } = editor;
   const isSharingRecipient = useStoredData(data => isUsedForSharing(data, initialContact));
+  const phoneInputRef = useRef<TextInput>(null);
   const normalizedName = normalizeLine(draft.name);
   const nameLengths = { length: countCharacters(normalizedName), limit: MAX_NAME_LENGTH };
 
@@ -61,8 +62,12 @@ export function ContactForm({ editor, isImportDenied, onStartImport }: ContactFo
           onChangeText={name => updateDraft({ name })}
           autoCapitalize="words"
           autoCorrect={false}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => phoneInputRef.current?.focus()}
         />
         <PhoneField
+          ref={phoneInputRef}
           hint={isSharingRecipient ? t('contacts.editor.linkedPhoneHint') : undefined}
           value={draft.phone}
           error={errors.phone}

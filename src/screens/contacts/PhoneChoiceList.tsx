@@ -25,7 +25,7 @@ export function PhoneChoiceList({ entry, onSelect, onBack }: PhoneChoiceListProp
   return (
     <Screen
       title={t('contacts.import.chooseNumber')}
-      subtitle={t('contacts.import.chooseNumberHint', { name: getEntryTitle(entry) })}
+      subtitle={getEntryTitle(entry)}
       onBack={onBack}
     >
       {phones.map(({ type, number }) => (

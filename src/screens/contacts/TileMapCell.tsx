@@ -9,7 +9,7 @@ import { createStyleHook } from '../../hooks/useTheme';
 import type { Contact } from '../../storage/records/contact';
 import { getCellWidth } from '../../utils/tileLayout';
 
-const PHOTO_HEIGHT_RATIO = 0.62;
+const PHOTO_HEIGHT_RATIO = 0.8;
 
 interface TileMapCellProps {
   position: number;

@@ -83,10 +83,10 @@ export function useContactEditor(params: EditorParams) {
     setErrors(result.isValid ? {} : result.errors);
   }
 
-  function describeEffects(update: DataUpdate, name: string): string[] {
-    return listUpdateEffects(services.store.getData(), update).map(effect =>
-      t(`contacts.effects.${effect}`, { name }),
-    );
+  function describeEffects(update: DataUpdate, name: string): string {
+    return listUpdateEffects(services.store.getData(), update)
+      .map(effect => t(`contacts.effects.${effect}`, { name }))
+      .join(' ');
   }
 
   async function commitAndClose(update: DataUpdate): Promise<void> {
@@ -108,12 +108,12 @@ export function useContactEditor(params: EditorParams) {
       { ...initialContact, ...result.fields },
       { isSosRecipient, vacatedPosition: initialContact.tilePosition },
     );
-    const effects = describeEffects(update, result.fields.name);
+    const message = describeEffects(update, result.fields.name);
     const isConfirmed =
-      effects.length === 0 ||
+      message === '' ||
       (await requestConfirmation({
         title: t('contacts.editor.confirmSaveTitle'),
-        message: effects.join('\n\n'),
+        message,
         confirmLabel: t('contacts.editor.confirmSave'),
         cancelLabel: t('common.keepEditing'),
         isDestructive: true,
@@ -128,7 +128,7 @@ export function useContactEditor(params: EditorParams) {
     const update = deleteContact(initialContact);
     const isConfirmed = await requestConfirmation({
       title: t('contacts.editor.deleteTitle', { name }),
-      message: [...describeEffects(update, name), t('contacts.editor.deleteMessage')].join('\n\n'),
+      message: describeEffects(update, name) || t('contacts.editor.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
