@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { ANNA, DAVID, HOME_PEOPLE, PRIYA, TOM } from '../../dev/presets/people';
 import { fillFields, openContactEditor } from '../support/contactEditor';
+import { renderApp } from '../support/renderApp';
 
 const INVALID_VALUES = {
   Name: 'x'.repeat(41),
@@ -114,6 +115,17 @@ describe('SOS and sharing', () => {
       phone: '+12025550143',
       order: 3,
     });
+  });
+
+  test('the switch starts on when first run opens the editor', async () => {
+    const phone = await renderApp({
+      preset: 'fresh',
+      data: { settings: { firstRunStep: 'sosRecipient' } },
+    });
+    await phone.tap(screen.getByLabelText('Add a person'));
+    fillFields({ Name: 'Rosa', 'Phone number': '(202) 555-0143' });
+    await phone.tap(screen.getByLabelText('Save'));
+    expect(phone.getStoredData().sosRecipients).toMatchObject([{ phone: '+12025550143' }]);
   });
 
   test('the switch requires a phone number', async () => {
