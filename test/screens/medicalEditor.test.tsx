@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { GALLERY_PICTURES } from '../../dev/artwork/pictures';
 import { DOCTOR } from '../../dev/presets/people';
 import { NO_PIN_SETTINGS } from '../../dev/presets/samplePin';
 import { EMPTY_MEDICAL_RECORD } from '../../src/storage/records/medical';
@@ -121,6 +122,15 @@ test('the doctor can be copied from a contact', async () => {
     doctorName: DOCTOR.name,
     doctorPhone: DOCTOR.phone,
   });
+});
+
+test('a photo from the gallery is saved with the record', async () => {
+  await openEditor();
+  await tapControl('Gallery');
+  await phone.answerPrompt('gallery', GALLERY_PICTURES.square);
+  await tapControl('Done');
+  await tapControl('Save');
+  expect(phone.getState().photos).toHaveProperty([phone.getStoredData().medicalRecord.photoUri]);
 });
 
 test('Back asks before discarding a typed item', async () => {

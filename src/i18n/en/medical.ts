@@ -81,7 +81,7 @@ export const medical = {
     tooLong_one: 'This is {{count}} character too long. The limit is {{maximum}}.',
     tooLong_other: 'This is {{count}} characters too long. The limit is {{maximum}}.',
     dateErrors: {
-      ambiguous: 'This can be read as more than one date. Choose one below.',
+      ambiguous: 'This could be more than one date.',
       unreadable: 'Enter the day, the month and the year, or press Pick the date.',
       nonexistent: 'The calendar has no such date. Check the day and the month.',
       future: 'This date is in the future. Check the year.',

@@ -15,6 +15,11 @@ const PROSE_SECTION_IDS: MedicalSectionId[] = [
   'homeAddress',
 ];
 
+/** Prevents a line break between a final amount and its unit, as in "100 µg". */
+function joinAmountAndUnit(text: string): string {
+  return text.replace(/(\d) (\S{1,6})$/, '$1\u00a0$2');
+}
+
 export const MedicalSectionCard = memo(function MedicalSectionCardView({
   section: { id, heading, entries, isAlert },
 }: {
@@ -40,7 +45,7 @@ export const MedicalSectionCard = memo(function MedicalSectionCardView({
               color={isPlaceholder ? 'secondaryText' : 'text'}
               isBold={!isProse && !isPlaceholder}
             >
-              {text}
+              {id === 'medications' ? joinAmountAndUnit(text) : text}
             </AppText>
             {detail !== undefined && <AppText>{detail}</AppText>}
           </View>

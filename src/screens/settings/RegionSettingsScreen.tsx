@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { PressableRow } from '../../components/PressableRow';
 import { ProgressRow } from '../../components/ProgressRow';
 import { joinRowLabel, RowText } from '../../components/RowText';
 import { SearchScreen } from '../../components/SearchScreen';
+import { SPACING } from '../../constants/theme';
 import { TARGET_SIZES } from '../../constants/touch';
 import { useDeviceStatus } from '../../hooks/useDeviceStatus';
 import { listRegions, REGION_CODES } from '../../utils/regions';
@@ -72,6 +74,7 @@ export function RegionSettingsScreen() {
           label={joinRowLabel(title, detail)}
           isChecked={isChecked}
           onPress={selectRegion}
+          style={styles.row}
         >
           <Icon
             name={isChecked ? 'check-circle' : 'circle-outline'}
@@ -96,3 +99,7 @@ export function RegionSettingsScreen() {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { marginBottom: SPACING.gap },
+});

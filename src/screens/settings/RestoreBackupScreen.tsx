@@ -105,16 +105,20 @@ function ConfirmStep({ backup, onBack }: { backup: Backup; onBack(): void }) {
     });
   }
 
-  const restoreButton = (
-    <BigButton label={t('backup.restore.action')} variant="primary" onPress={restoreSetup} />
-  );
+  // The button is not pinned, so that reaching it passes everyone who would get the position.
   return isRestoring ? (
     <Screen title={t('backup.restore.title')}>
       <ProgressRow title={t('backup.restore.progress')} />
     </Screen>
   ) : (
-    <Screen title={t('backup.preview.title')} barAction={restoreButton} onBack={onBack}>
+    <Screen title={t('backup.preview.title')} onBack={onBack}>
       <BackupPreview backup={backup} />
+      <BigButton
+        label={t('backup.restore.action')}
+        icon="backup-restore"
+        variant="primary"
+        onPress={restoreSetup}
+      />
     </Screen>
   );
 }
