@@ -37,7 +37,7 @@ export const LONG_CALL_MS = 2 * MINUTE_MS;
 
 export const MAX_SOS_DURATION_MS = 30 * MINUTE_MS;
 
-/** An SOS records replies for this long after its last activity. */
+/** An SOS that has ended still records replies until it is this old. */
 export const REPLY_WINDOW_MS = HOUR_MS;
 
 /** Each heartbeat postpones the watchdog alarm, which therefore fires only after a kill. */

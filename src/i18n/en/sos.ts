@@ -44,9 +44,8 @@ export const sos = {
   status: {
     test: 'This is a test',
     replied: '{{name}} replied',
-    callNextShort: 'Call next',
-    callNow: 'Call now: {{name}}',
-    callNext: 'Call next: {{name}}',
+    callNow: { short: 'Call now', full: 'Call now: {{name}}' },
+    callNext: { short: 'Call next', full: 'Call next: {{name}}' },
     backToCall: 'Back to the call',
     stopCalls: 'Stop',
     callEmergency: 'Call {{number}}',

@@ -5,16 +5,35 @@ import { TARGET_SIZES } from '../../constants/touch';
 import { useDisplayName } from '../../hooks/useDisplayName';
 import { useServices } from '../../hooks/useServices';
 import { createStyleHook } from '../../hooks/useTheme';
-import { getNextCallPhone } from '../../services/sos/eventQueries';
+import { getDialerCall, getNextCallPhone } from '../../services/sos/eventQueries';
 import { canStopCalls } from '../../services/sos/ladderUpdates';
 import type { SosEvent } from '../../storage/records/sosEvent';
 
-function useCallNextLabel(event: SosEvent): string | null {
-  const { t } = useTranslation();
+/** A longer name would make the pinned button so tall that it hides the status. */
+const MAX_PINNED_NAME_LENGTH = 18;
+
+interface CallAction {
+  labelKey: 'callNow' | 'callNext';
+  name: string;
+  onPress(): void;
+}
+
+/** The calls that the user can start, the most relevant first. */
+function useCallActions(event: SosEvent): CallAction[] {
+  const { sos } = useServices();
   const getName = useDisplayName();
+  const dialerCall = getDialerCall(event);
   const phone = getNextCallPhone(event);
-  const key = event.ladder.dialCount === 0 ? 'sos.status.callNow' : 'sos.status.callNext';
-  return phone === undefined ? null : t(key, { name: getName({ phone }) });
+  const actions: CallAction[] = [];
+  // The headline says to press the green button, so this screen's must lead to the same number.
+  if (dialerCall !== undefined) {
+    actions.push({ labelKey: 'callNow', name: getName(dialerCall), onPress: sos.reopenDialer });
+  }
+  if (phone !== undefined && phone !== dialerCall?.phone) {
+    const labelKey = event.ladder.dialCount === 0 ? 'callNow' : 'callNext';
+    actions.push({ labelKey, name: getName({ phone }), onPress: sos.callNext });
+  }
+  return actions;
 }
 
 /** The status screen's main action. */
@@ -22,7 +41,8 @@ export function MainCallButtons({ event }: { event: SosEvent }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { sos, device } = useServices();
-  const callNextLabel = useCallNextLabel(event);
+  const [action] = useCallActions(event);
+  const hasStopButton = canStopCalls(event);
 
   if (event.ladder.phase === 'in_call') {
     return (
@@ -35,46 +55,46 @@ export function MainCallButtons({ event }: { event: SosEvent }) {
       />
     );
   }
-  if (callNextLabel === null) {
+  if (action === undefined) {
     return null;
   }
-  if (canStopCalls(event)) {
-    return (
-      <ButtonRow>
+  const { labelKey, name, onPress } = action;
+  const fullLabel = t(`sos.status.${labelKey}.full`, { name });
+  const hasRoomForName = !hasStopButton && name.length <= MAX_PINNED_NAME_LENGTH;
+  return (
+    <ButtonRow>
+      {hasStopButton && (
         <BigButton
           label={t('sos.status.stopCalls')}
-          icon="phone-off"
+          icon="close-octagon"
           variant="outlined"
-          style={styles.main}
           onPress={sos.stopCalls}
         />
-        <BigButton
-          label={t('sos.status.callNextShort')}
-          accessibilityLabel={callNextLabel}
-          variant="primary"
-          onPress={sos.callNext}
-        />
-      </ButtonRow>
-    );
-  }
-  return (
-    <BigButton
-      label={callNextLabel}
-      icon="phone"
-      variant="primary"
-      style={styles.main}
-      onPress={sos.callNext}
-    />
+      )}
+      <BigButton
+        label={hasRoomForName ? fullLabel : t(`sos.status.${labelKey}.short`)}
+        accessibilityLabel={fullLabel}
+        icon={hasStopButton ? undefined : 'phone'}
+        variant="primary"
+        style={styles.main}
+        onPress={onPress}
+      />
+    </ButtonRow>
   );
 }
 
-/** During a call this is not the main action, because Android puts that call on hold for it. */
+/** "Call next" while a call or the dialer has the main button. Android puts that call on hold. */
 export function SecondaryCallButton({ event }: { event: SosEvent }) {
-  const { sos } = useServices();
-  const label = useCallNextLabel(event);
-  return event.ladder.phase === 'in_call' && label !== null ? (
-    <BigButton label={label} icon="phone" variant="outlined" onPress={sos.callNext} />
-  ) : null;
+  const { t } = useTranslation();
+  const action = useCallActions(event)[event.ladder.phase === 'in_call' ? 0 : 1];
+  return action === undefined ? null : (
+    <BigButton
+      label={t(`sos.status.${action.labelKey}.full`, { name: action.name })}
+      icon="phone"
+      variant="outlined"
+      onPress={action.onPress}
+    />
+  );
 }
 
 const useStyles = createStyleHook(({ isShortViewport, sizeScale }) => ({

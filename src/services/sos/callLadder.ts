@@ -4,7 +4,7 @@ import { getEmergencyNumber, isEmergencyNumber } from '../../utils/emergencyNumb
 import type { ServiceContext } from '../ServiceContext';
 import { selectSubscriptionId } from '../sms/simSelection';
 import { getDialLimit } from './eventLifecycle';
-import { getNextCallPhone, isSendingFirstAlerts, listCalls } from './eventQueries';
+import { getDialerCall, getNextCallPhone, isSendingFirstAlerts, listCalls } from './eventQueries';
 import type { EventRepository } from './eventRepository';
 import {
   endLadder,
@@ -22,6 +22,7 @@ export interface CallLadder {
   placeDueCall(event: SosEvent): void;
   callNext(event: SosEvent): void;
   callEmergencyNumber(event: SosEvent): void;
+  reopenDialer(event: SosEvent): void;
 }
 
 export function createCallLadder(
@@ -95,6 +96,12 @@ export function createCallLadder(
   return {
     placeDueCall,
     callNext,
+    reopenDialer(event) {
+      const call = getDialerCall(event);
+      if (call !== undefined) {
+        dialNumber(event, call.phone, 0);
+      }
+    },
     callEmergencyNumber(event) {
       if (!event.isTest) {
         dialNumber(event, getEmergencyNumber(context.getRegion()), 0);

@@ -1,13 +1,18 @@
 import { CALL_ROUND_COUNT, RETRY_WINDOW_MS } from '../../constants/sos';
 import type { Clock } from '../../device/Clock';
-import type { SosSettings } from '../../storage/records/sos';
+import type { SosRecipient, SosSettings } from '../../storage/records/sos';
 import type { CallLadderState, SosEvent } from '../../storage/records/sosEvent';
 import type { StoredData } from '../../storage/tables';
 import { createId } from '../../utils/ids';
 import { isShortNumber } from '../../utils/phoneNumber';
 import { createCheckpoint } from './eventAge';
 import { endLadder } from './ladderUpdates';
-import { addOwedAllClears, createMessage, unscheduleMessages } from './messageUpdates';
+import {
+  addOwedAllClears,
+  createMessage,
+  unscheduleAlerts,
+  unscheduleMessages,
+} from './messageUpdates';
 import { getSosTargets } from './sosRecipients';
 
 const EMPTY_LADDER: CallLadderState = {
@@ -76,6 +81,20 @@ export function endEvent(event: SosEvent): SosEvent {
 
 export function stopEvent(event: SosEvent): SosEvent {
   return event.isStopped ? event : addOwedAllClears({ ...endEvent(event), isStopped: true });
+}
+
+/** A number that the helper removed or corrected must get no further position or call. */
+export function dropRemovedRecipients(event: SosEvent, recipients: SosRecipient[]): SosEvent {
+  const keptPhones = recipients.map(({ phone }) => phone);
+  const removedPhones = event.results
+    .map(({ phone }) => phone)
+    .filter(phone => !keptPhones.includes(phone));
+  const phones = event.ladder.phones.filter(phone => keptPhones.includes(phone));
+  const dialLimit = Math.min(event.ladder.dialLimit, phones.length * CALL_ROUND_COUNT);
+  return unscheduleAlerts(removedPhones)({
+    ...event,
+    ladder: { ...event.ladder, phones, dialLimit },
+  });
 }
 
 /** The people to whom a new SOS owes the all-clear of `previous`. */

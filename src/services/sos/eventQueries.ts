@@ -33,6 +33,16 @@ export function getCurrentCall(event: SosEvent): SosCall | undefined {
   return event.ladder.currentPhone === null ? undefined : listCalls(event).pop();
 }
 
+/** The call that waits for the user to press the dialer's green button. */
+export function getDialerCall(event: SosEvent): SosCall | undefined {
+  const call = event.ladder.phase === 'dialing' ? getCurrentCall(event) : undefined;
+  return call && !isDirectCall(call) ? call : undefined;
+}
+
+export function isDirectCall({ outcome, phone }: SosCall): boolean {
+  return outcome !== 'dialer_opened' && !isEmergencyNumber(phone);
+}
+
 export function isOnEmergencyCall({ ladder: { phase, currentPhone } }: SosEvent): boolean {
   return phase === 'in_call' && currentPhone !== null && isEmergencyNumber(currentPhone);
 }
@@ -97,6 +107,7 @@ export function isAlerting(event: SosEvent | undefined): boolean {
   return (
     event !== undefined &&
     !event.isTest &&
+    !event.isStopped &&
     (isSendingFirstAlerts(event) || event.ladder.phase === 'in_call')
   );
 }

@@ -127,7 +127,9 @@ export function createHoldTracker(
   }
 
   function startCountdown(): void {
-    if (activeHold === null) {
+    // Some input devices report a brief touch before their click.
+    if (activeHold?.kind !== 'countdown') {
+      cancelHold();
       startHold('countdown', CLICK_COUNTDOWN_SECONDS);
     }
   }

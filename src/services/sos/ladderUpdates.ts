@@ -7,8 +7,7 @@ import {
 } from '../../constants/sos';
 import type { CallState } from '../../device/Dialer';
 import type { CallLadderState, SosCall, SosEvent } from '../../storage/records/sosEvent';
-import { isEmergencyNumber } from '../../utils/emergencyNumbers';
-import { getCurrentCall, isOnEmergencyCall, listCalls } from './eventQueries';
+import { getCurrentCall, isDirectCall, isOnEmergencyCall, listCalls } from './eventQueries';
 import type { EventUpdate } from './eventRepository';
 
 /** The age at which the ladder's phase times out, or `Infinity`. */
@@ -102,10 +101,10 @@ export function recordDialOutcome(
 function recordOwnCallStart(event: SosEvent): SosEvent {
   const call = getCurrentCall(event);
   // In the dialer the user can change the number, so only a direct call counts as started.
-  const isDirectCall = call?.outcome === 'unconfirmed' && !isEmergencyNumber(call.phone);
+  const hasStarted = call !== undefined && isDirectCall(call);
   return {
     ...event,
-    results: isDirectCall ? setCallOutcome(event, call, 'started') : event.results,
+    results: hasStarted ? setCallOutcome(event, call, 'started') : event.results,
     ladder: enterPhase(event, 'in_call', event.ladder.currentPhone),
   };
 }

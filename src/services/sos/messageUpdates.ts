@@ -145,6 +145,12 @@ export const resetBackoff = updateMessages((message, event) => ({
 
 export const unscheduleMessages = updateMessages(() => ({ schedule: null }));
 
+export function unscheduleAlerts(phones: string[]): EventUpdate {
+  return updateMessages(({ kind, phone }) =>
+    kind === 'alert' && phones.includes(phone) ? { schedule: null } : {},
+  );
+}
+
 export const expireMessages = updateMessages(({ schedule }, { checkpoint }) =>
   schedule !== null && checkpoint.ageMs >= schedule.expiryAgeMs ? { schedule: null } : {},
 );

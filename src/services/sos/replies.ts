@@ -4,7 +4,7 @@ import type { SosEvent } from '../../storage/records/sosEvent';
 import { isShortNumber } from '../../utils/phoneNumber';
 import { toSearchKey } from '../../utils/text';
 import { advanceCheckpoint } from './eventAge';
-import { listMessages } from './eventQueries';
+import { getSosActivity, listMessages } from './eventQueries';
 import type { EventUpdate } from './eventRepository';
 import { cancelFollowUpCalls } from './ladderUpdates';
 
@@ -25,9 +25,9 @@ export function listReplySenders(event: SosEvent | undefined, clock: Clock): str
   if (event === undefined || event.isStopped) {
     return [];
   }
-  const idleMs = advanceCheckpoint(clock, event.checkpoint).ageMs - event.checkpoint.ageMs;
+  const isRecent = advanceCheckpoint(clock, event.checkpoint).ageMs < REPLY_WINDOW_MS;
   const phones = [...listMessages(event).map(({ phone }) => phone), ...event.ladder.phones];
-  return idleMs < REPLY_WINDOW_MS
+  return isRecent || getSosActivity(event) !== 'idle'
     ? [...new Set(phones)].filter(phone => !isShortNumber(phone))
     : [];
 }

@@ -6,6 +6,7 @@ import { createCallLadder } from './callLadder';
 import {
   activateEvent,
   createArmedEvent,
+  dropRemovedRecipients,
   endEvent,
   listUnresolvedPhones,
   stopEvent,
@@ -52,6 +53,7 @@ export interface SosService extends ReadonlyStore<SosState>, HoldTracker {
   retryMessage(message: MessageKey): void;
   callNext(): void;
   callEmergencyNumber(): void;
+  reopenDialer(): void;
   stopCalls(): void;
   /** "I am safe": ends all texts and calls, and sends the all-clear unless this is a test. */
   stopSos(): void;
@@ -72,6 +74,8 @@ export function createSosService(context: MessagingContext): SosService {
     const holdSearch = startPositionSearch(device, advanceSos);
     const armedEvent = createArmedEvent(device.clock, false);
     events.save(armedEvent);
+    // If the read at start-up failed, this loads the recipients before the hold completes.
+    store.synchronize();
     setHold(hold);
     return {
       onComplete() {
@@ -212,6 +216,8 @@ export function createSosService(context: MessagingContext): SosService {
   store.subscribe(({ data, isLoaded }, previousState) => {
     if (isLoaded && !previousState.isLoaded) {
       resumeStoredSos();
+    } else if (data.sosRecipients !== previousState.data.sosRecipients) {
+      updateCurrentEvent(event => dropRemovedRecipients(event, data.sosRecipients));
     }
     // Stop must be on the screen while the countdown is spoken.
     if (isCountingDown(data) && !isCountingDown(previousState.data)) {
@@ -233,6 +239,7 @@ export function createSosService(context: MessagingContext): SosService {
     retryMessage: message => runCommand(event => retryMessage(event, message)),
     callNext: () => runCommand(ladder.callNext),
     callEmergencyNumber: () => runCommand(ladder.callEmergencyNumber),
+    reopenDialer: () => runCommand(ladder.reopenDialer),
     stopCalls: () => updateCurrentEvent(endLadder),
     stopSos: () => updateCurrentEvent(stopEvent),
   };

@@ -16,6 +16,13 @@ export function createStatusAnnouncer(context: ServiceContext): (event: SosEvent
     return getDisplayName(store.getData(), person, getRegion());
   }
 
+  function getEmergencyHint(): string {
+    // Spaces make the speech engine read single digits.
+    return t('sos.speech.emergencyHint', {
+      number: [...getEmergencyNumber(getRegion())].join(' '),
+    });
+  }
+
   function listSentences(event: SosEvent): (string | undefined)[] {
     if (event.ladder.phase === 'countdown') {
       const interval = CALL_COUNTDOWN_SPEECH_INTERVAL_SECONDS;
@@ -23,14 +30,13 @@ export function createStatusAnnouncer(context: ServiceContext): (event: SosEvent
       const spokenSeconds = Math.ceil(seconds / interval) * interval;
       return [getHeadline(event, { t, getName }, spokenSeconds), t('sos.speech.stopHint')];
     }
-    const number = getEmergencyNumber(getRegion());
     const needsOtherHelp = event.state === 'failed' && !event.isTest;
     const repliedPhones = event.isStopped ? [] : event.repliedPhones;
     return [
       ...repliedPhones.map(phone => t('sos.status.replied', { name: getName({ phone }) })),
       getHeadline(event, { t, getName }),
       event.state === 'sending' ? undefined : getMessageTally(event, t),
-      needsOtherHelp ? t('sos.speech.emergencyHint', { number: [...number].join(' ') }) : undefined,
+      needsOtherHelp ? getEmergencyHint() : undefined,
     ];
   }
 
@@ -54,17 +60,17 @@ export function createStatusAnnouncer(context: ServiceContext): (event: SosEvent
   });
 
   return event => {
-    const speech = getSpeech(event);
-    if (previous?.eventId === event.id && previous.speech === speech) {
+    if (device.dialer.getCallState() !== 'idle') {
       return;
     }
-    previous = { eventId: event.id, speech };
-    const usesScreenReader =
-      deviceStatus.getState().isScreenReaderEnabled && device.window.isForeground();
-    if (!usesScreenReader) {
-      speakText(context, speech);
-    } else if (device.dialer.getCallState() === 'idle') {
-      device.feedback.announceForAccessibility(speech);
+    const speech = getSpeech(event);
+    if (previous?.eventId !== event.id || previous.speech !== speech) {
+      previous = { eventId: event.id, speech };
+      if (deviceStatus.getState().isScreenReaderEnabled && device.window.isForeground()) {
+        device.feedback.announceForAccessibility(speech);
+      } else {
+        speakText(context, speech);
+      }
     }
   };
 }

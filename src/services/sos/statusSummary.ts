@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 import { SECOND_MS } from '../../constants/time';
 import type { SosEvent } from '../../storage/records/sosEvent';
-import { isEmergencyNumber } from '../../utils/emergencyNumbers';
 import {
   getCurrentCall,
   getNextCallPhone,
   getSosActivity,
   hasRecipients,
+  isDirectCall,
   listMessages,
   listReportedMessages,
 } from './eventQueries';
@@ -31,8 +31,9 @@ function describeCalling(event: SosEvent, { t, getName }: StatusWording, seconds
   if (call === undefined || (phase === 'in_call' && call.outcome !== 'started')) {
     return t('sos.headline.otherCall');
   }
-  const usesDialer = call.outcome === 'dialer_opened' || isEmergencyNumber(call.phone);
-  return t(usesDialer ? 'sos.headline.dialer' : 'sos.headline.calling', { name: getName(call) });
+  return t(isDirectCall(call) ? 'sos.headline.calling' : 'sos.headline.dialer', {
+    name: getName(call),
+  });
 }
 
 function describeEnding(event: SosEvent, t: TFunction): string {
