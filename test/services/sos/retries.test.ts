@@ -1,0 +1,152 @@
+import { DEFAULT_FIX } from '../../../dev/phone/PhoneConfig';
+import { ANNA, DAVID, PRIYA } from '../../../dev/presets/people';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/constants/time';
+import { removeSosRecipient } from '../../../src/services/sos/sosRecipients';
+import {
+  createRecipients,
+  getStoredEvent,
+  holdSos,
+  listSentTexts,
+  startSos,
+} from '../../support/sosHold';
+
+const TEXT_ONLY = { sosSettings: { mode: 'sms' } };
+const NO_SIGNAL = { data: TEXT_ONLY, state: { signal: false } };
+const EVERYONE = [ANNA, DAVID, PRIYA].map(({ phone }) => ({ to: phone }));
+
+function startSosWithRadioFault(effect: string) {
+  return startSos({ data: TEXT_ONLY, state: { radioFaults: [{ to: PRIYA.phone, effect }] } });
+}
+
+test('only the failed text goes again', async () => {
+  const phone = await startSosWithRadioFault('fail');
+  await phone.set({ radioFaults: [] });
+  await phone.advanceTime(HOUR_MS);
+  expect(phone.getTexts()).toMatchObject([...EVERYONE, { to: PRIYA.phone, outcome: 'sent' }]);
+});
+
+test('when the signal returns after 90 s, each text goes again once, with a new position', async () => {
+  const phone = await startSos(NO_SIGNAL);
+  await phone.advanceTime(90_000);
+  await phone.set({ signal: true, fix: { ...DEFAULT_FIX, lat: 40, afterMs: 0 } });
+  const expected = {
+    at: phone.getTime(),
+    outcome: 'sent',
+    body: expect.stringContaining('40.00000'),
+  };
+  await phone.advanceTime(HOUR_MS);
+  expect(phone.getTexts().slice(3)).toMatchObject(Array(3).fill(expected));
+});
+
+test('a retry without a new position marks the earlier one as last known', async () => {
+  const phone = await startSos(NO_SIGNAL);
+  await phone.advanceTime(90_000);
+  await phone.set({ signal: true, locationOn: false });
+  expect(listSentTexts(phone)[0].body).toMatch(/38\.88947.*14:25\), last known$/);
+});
+
+test('a retry that waits for a position sends the preliminary text first', async () => {
+  const phone = await startSos(NO_SIGNAL);
+  await phone.advanceTime(90_000);
+  await phone.set({ signal: true, fix: null });
+  await phone.advanceTime(2000);
+  expect(listSentTexts(phone)).toMatchObject(
+    Array(3).fill({ body: 'HELP needed. Location follows.' }),
+  );
+});
+
+test('the retry delay doubles from 15 s up to 10 minutes', async () => {
+  const radioFaults = [{ to: PRIYA.phone, effect: 'fail' }];
+  const phone = await startSos({ data: TEXT_ONLY, state: { radioFaults, locationOn: false } });
+  await phone.advanceTime(40 * MINUTE_MS);
+  const times = phone
+    .getTexts()
+    .filter(({ to }) => to === PRIYA.phone)
+    .map(({ at }) => at);
+  const delaysSeconds = times.slice(1).map((time, index) => (time - times[index]) / 1000);
+  expect(delaysSeconds).toEqual([15, 30, 60, 120, 240, 480, 600, 600]);
+});
+
+test('back-off holds neither the foreground service nor the screen', async () => {
+  const phone = await startSos(NO_SIGNAL);
+  expect([phone.isForegroundServiceRunning(), phone.isKeepAwakeOn()]).toEqual([false, false]);
+});
+
+test('a text still goes after 23 hours with the process dead', async () => {
+  const phone = await startSos(NO_SIGNAL);
+  await phone.advanceTime(23 * HOUR_MS);
+  await phone.kill();
+  await phone.set({ signal: true });
+  await phone.advanceTime(11 * MINUTE_MS);
+  expect(listSentTexts(phone)).toMatchObject(EVERYONE);
+});
+
+test('retries end after 24 hours', async () => {
+  const phone = await startSos(NO_SIGNAL);
+  await phone.advanceTime(DAY_MS);
+  await phone.set({ signal: true });
+  await phone.advanceTime(HOUR_MS);
+  expect(listSentTexts(phone)).toEqual([]);
+  expect(phone.getAlarmTime()).toBeNull();
+});
+
+test('retries keep one location log entry for each person', async () => {
+  const phone = await startSos(NO_SIGNAL);
+  await phone.advanceTime(HOUR_MS);
+  expect(phone.getStoredData().locationSends).toHaveLength(3);
+});
+
+test('an unconfirmed text is sent once more', async () => {
+  const phone = await startSosWithRadioFault('neverAnswer');
+  await phone.advanceTime(HOUR_MS);
+  expect(getStoredEvent(phone).results[2]).toMatchObject({ outcome: 'unconfirmed' });
+  expect(phone.getTexts().filter(({ to }) => to === PRIYA.phone)).toHaveLength(2);
+});
+
+test('a double press of Retry sends once', async () => {
+  const phone = await startSosWithRadioFault('fail');
+  await phone.set({ radioFaults: [] });
+  phone.getServices().sos.retryMessage({ kind: 'alert', phone: PRIYA.phone });
+  phone.getServices().sos.retryMessage({ kind: 'alert', phone: PRIYA.phone });
+  await phone.advanceTime(HOUR_MS);
+  expect(listSentTexts(phone)).toMatchObject(EVERYONE);
+});
+
+test('the texts go when the SMS permission is granted', async () => {
+  const phone = await startSos({ state: { permissions: { sendSms: false } } });
+  await phone.set({ permissions: { sendSms: true } });
+  await phone.endCall();
+  expect(listSentTexts(phone)).toMatchObject(EVERYONE);
+});
+
+test("the longest SOS stays under Android's limit while the signal flaps", async () => {
+  const sosSettings = { mode: 'sms', messageTemplate: 'x'.repeat(120) };
+  const phone = await startSos({
+    data: { sosSettings, sosRecipients: createRecipients() },
+    state: { radioFaults: [{ effect: 'fail' }] },
+  });
+  for (let count = 0; count < 40; count += 1) {
+    await phone.set({ signal: count % 2 === 1 });
+    await phone.advanceTime(3000);
+  }
+  await phone.set({ radioFaults: [] });
+  await phone.advanceTime(3 * MINUTE_MS);
+  expect(phone.getTexts().filter(({ reason }) => reason === 'rate_limited')).toEqual([]);
+  expect(listSentTexts(phone)).toHaveLength(5);
+});
+
+test('a new SOS takes over the retries', async () => {
+  const phone = await startSos(NO_SIGNAL);
+  await holdSos(phone);
+  await phone.set({ signal: true });
+  await phone.advanceTime(HOUR_MS);
+  expect(listSentTexts(phone)).toMatchObject(EVERYONE);
+});
+
+test('a person who is removed during an SOS is neither texted nor called again', async () => {
+  const phone = await startSos({ state: { signal: false, callDurationMs: 5000 } });
+  await phone.getServices().store.commit(removeSosRecipient('sos-david'));
+  await phone.set({ signal: true });
+  await phone.advanceTime(HOUR_MS);
+  expect(phone.log().filter(({ to }) => to === DAVID.phone)).toMatchObject([{ outcome: 'failed' }]);
+});
