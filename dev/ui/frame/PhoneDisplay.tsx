@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 import { AppActivity } from '../../AppActivity';
-import { SurfaceView } from '../surfaces/SurfaceView';
 import { usePhoneState, useRuntimeState, useSystem } from '../usePhone';
 import { OnScreenKeyboard } from './OnScreenKeyboard';
+import { SurfaceLayer } from './SurfaceLayer';
 
 /** The app with the system's surfaces above it. Only the top layer takes input. */
 export function PhoneDisplay() {
@@ -23,9 +23,11 @@ export function PhoneDisplay() {
       </div>
       {hasOnScreenKeyboard && <OnScreenKeyboard appWindowRef={appWindowRef} />}
       {surfaces.map(surface => (
-        <div key={surface.kind} className="display-layer" inert={surface !== surfaces.at(-1)}>
-          <SurfaceView surface={surface} />
-        </div>
+        <SurfaceLayer
+          key={surface.kind}
+          surface={surface}
+          isCovered={surface !== surfaces.at(-1)}
+        />
       ))}
     </div>
   );
