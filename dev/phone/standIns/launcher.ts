@@ -4,12 +4,15 @@ import type { PhoneConfig } from '../PhoneConfig';
 import type { AppProcess } from '../system/appProcess';
 import type { PhoneSystem } from '../system/PhoneSystem';
 
+const OWN_PACKAGE_NAME = 'app.porchlight';
+
 export function getMainActivityName(packageName: string): string {
   return `${packageName}.MainActivity`;
 }
 
 export function listLaunchableApps({ apps, unavailablePackages }: PhoneConfig): LaunchableApp[] {
   return apps
+    .filter(app => app.packageName !== OWN_PACKAGE_NAME)
     .filter(app => !unavailablePackages.includes(app.packageName))
     .map(app => ({
       activityName: getMainActivityName(app.packageName),
