@@ -84,6 +84,17 @@ test.describe('with the edit sheet open', () => {
   });
 });
 
+test('long dock labels are whole at 360 dp beside short ones', async ({ page, phone }) => {
+  const apps = ['Phone', 'Messages', 'Magnifier', 'Camera', 'Photos'].map(createApp);
+  await phone.start({ data: { appSlots: createAppSlots('home', apps) } });
+  for (const { label } of apps) {
+    const text = getButton(page, label).getByText(label);
+    expect(await text.evaluate(element => element.scrollWidth - element.clientWidth), label).toBe(
+      0,
+    );
+  }
+});
+
 test('with 2,000 apps, the picker mounts about a screenful of rows', async ({ page, phone }) => {
   await phone.start({ preset: 'large', data: { appSlots: [], settings: NO_PIN_SETTINGS } });
   const rows = page.getByRole('button').filter({ has: page.locator('img') });
