@@ -1,4 +1,9 @@
+import { SECOND_MS } from '../constants/time';
+import { withTimeout } from '../utils/timers';
 import type { ServiceContext } from './ServiceContext';
+
+/** A storage operation that hangs must not block the tasks. */
+const REFRESH_TIMEOUT_MS = 3 * SECOND_MS;
 
 export interface ScheduledTask {
   /** Wall-clock time of the next work, or `null` for none. A past time fires immediately. */
@@ -34,7 +39,8 @@ export function createAlarmScheduler(context: ServiceContext): AlarmScheduler {
   }
 
   async function handleWake(): Promise<void> {
-    await Promise.all([deviceStatus.refresh(), store.synchronize()]);
+    const refresh = Promise.all([deviceStatus.refresh(), store.synchronize()]);
+    await withTimeout(device.clock, refresh, REFRESH_TIMEOUT_MS, null);
     await Promise.allSettled(tasks.map(task => task.runDueWork()));
     alarmTime = undefined;
     updateAlarm();

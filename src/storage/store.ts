@@ -28,6 +28,8 @@ export interface DataStore extends ReadonlyStore<StoreState> {
    * and never rejects. An unsaved change is included in the next write.
    */
   apply(update: DataUpdate): Promise<boolean>;
+  /** Calls `callback` once: now if the data is loaded, or else when a retry loads it. */
+  onLoad(callback: () => void): void;
   /** Retries a failed load or write. Never rejects. */
   synchronize(): Promise<boolean>;
 }
@@ -125,12 +127,26 @@ export async function openDataStore(storage: KeyValueStorage): Promise<DataStore
     );
   }
 
+  function onLoad(callback: () => void): void {
+    if (state.getState().isLoaded) {
+      callback();
+      return;
+    }
+    const unsubscribe = state.subscribe(({ isLoaded }) => {
+      if (isLoaded) {
+        unsubscribe();
+        callback();
+      }
+    });
+  }
+
   await synchronize();
   return {
     ...state,
     getData,
     commit: update => enqueue(() => commitUpdate(update)),
     apply,
+    onLoad,
     synchronize,
   };
 }

@@ -63,6 +63,17 @@ describe('location log', () => {
     expect(phone.getStoredData().locationSends).toMatchObject([{ outcome: 'unconfirmed' }]);
   });
 
+  it('marks a lost result when the data loads late', async () => {
+    const entry = { id: 'entry', to: ANNA.phone, reason: 'manual', sentAt: 0, lat: 1, lng: 2 };
+    const phone = await startPhone({
+      data: { locationSends: [{ ...entry, outcome: 'pending' }] },
+      state: { isStorageReadFailing: true },
+    });
+    await phone.set({ isStorageReadFailing: false });
+    await phone.getServices().store.synchronize();
+    expect(phone.getServices().store.getData().locationSends[0].outcome).toBe('unconfirmed');
+  });
+
   it('keeps the newest 50 entries', async () => {
     const { phone, send } = await startDispatcher();
     const ids = Array.from({ length: 55 }, (_, index) => `entry-${index}`);
@@ -87,6 +98,14 @@ describe('rate limit', () => {
     sendMany(ROUTINE_SMS, 40);
     send(SOS_SMS);
     expect(phone.log().at(-1).body).toBe('sos');
+  });
+
+  it('sends a manual message before the queued scheduled ones', async () => {
+    const { phone, send, sendMany } = await startDispatcher();
+    sendMany({ ...ROUTINE_SMS, logEntry: { id: 'entry', reason: 'schedule', fix: FIX } }, 20);
+    send({ ...ROUTINE_SMS, body: 'manual' });
+    await phone.advanceTime(RATE_WINDOW_MS);
+    expect(phone.log()[10].body).toBe('manual');
   });
 
   it('counts the parts sent by the previous process', async () => {

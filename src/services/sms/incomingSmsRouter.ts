@@ -19,16 +19,11 @@ export interface IncomingSmsRouter {
   start(): void;
 }
 
-function normalizeSender(address: string, region: string | null): string | null {
-  // Some networks deliver an international number with a 00 prefix, or with no prefix.
-  const internationalForm = `+${address.replace(/^00/, '')}`;
-  for (const candidate of [address, internationalForm]) {
-    const result = normalizePhoneNumber(candidate, region);
-    if (result.isValid) {
-      return result.phone;
-    }
-  }
-  return null;
+/** Some networks omit the "+", so `address` can have a national and an international reading. */
+function listSenderReadings(address: string, region: string | null): string[] {
+  return [address, `+${address}`]
+    .map(candidate => normalizePhoneNumber(candidate, region))
+    .flatMap(result => (result.isValid ? result.phone : []));
 }
 
 export function createIncomingSmsRouter(context: ServiceContext): IncomingSmsRouter {
@@ -53,14 +48,15 @@ export function createIncomingSmsRouter(context: ServiceContext): IncomingSmsRou
     const simCard = deviceStatus
       .getState()
       .simCards.find(({ subscriptionId }) => subscriptionId === message.subscriptionId);
-    const from = normalizeSender(message.from, simCard?.region ?? context.getRegion());
-    if (from !== null) {
-      await Promise.allSettled(
-        listeners
-          .filter(listener => listener.getSenders().includes(from))
-          .map(listener => listener.handleMessage({ ...message, from })),
-      );
-    }
+    const readings = listSenderReadings(message.from, simCard?.region ?? context.getRegion());
+    await Promise.allSettled(
+      listeners.map(async listener => {
+        const from = readings.find(reading => listener.getSenders().includes(reading));
+        if (from !== undefined) {
+          await listener.handleMessage({ ...message, from });
+        }
+      }),
+    );
   }
 
   return {

@@ -42,6 +42,15 @@ interface QueuedSms extends OutgoingSms {
   resolve(result: DispatchResult): void;
 }
 
+/** SOS messages go first and scheduled ones last, as nobody is waiting for those. */
+function findNextMessage(queue: QueuedSms[]): QueuedSms | undefined {
+  return (
+    queue.find(({ priority }) => priority === 'sos') ??
+    queue.find(({ logEntry }) => logEntry?.reason !== 'schedule') ??
+    queue[0]
+  );
+}
+
 export function createSmsDispatcher(context: ServiceContext): SmsDispatcher {
   const { store } = context;
   const { clock, sms } = context.device;
@@ -92,7 +101,7 @@ export function createSmsDispatcher(context: ServiceContext): SmsDispatcher {
 
   function drainQueue(): void {
     cancelDrainTimer?.();
-    const message = queue.find(({ priority }) => priority === 'sos') ?? queue[0];
+    const message = findNextMessage(queue);
     if (message === undefined) {
       return;
     }
@@ -111,12 +120,16 @@ export function createSmsDispatcher(context: ServiceContext): SmsDispatcher {
     drainQueue();
   }
 
-  // An entry that is pending at start-up lost its result to a process kill.
-  for (const { id, outcome } of store.getData().locationSends) {
-    if (outcome === 'pending') {
-      store.apply(setLocationSendOutcome(id, 'unconfirmed'));
+  /** An entry that is pending when the data loads has lost its result to a process kill. */
+  function markLostResults(): void {
+    for (const { id, outcome } of store.getData().locationSends) {
+      if (outcome === 'pending') {
+        store.apply(setLocationSendOutcome(id, 'unconfirmed'));
+      }
     }
   }
+
+  store.onLoad(markLostResults);
 
   return {
     send: message =>
