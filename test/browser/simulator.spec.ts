@@ -4,7 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { ANNA } from '../../dev/presets/people';
 import { NO_PIN_SETTINGS, SAMPLE_PIN } from '../../dev/presets/samplePin';
 import { PHOTO_SIZE_PX } from '../../src/constants/limits';
-import { DAY_MS, MINUTE_MS } from '../../src/constants/time';
+import { HOUR_MS, MINUTE_MS } from '../../src/constants/time';
 import { expect, test, type BrowserPhone } from '../support/browserTest';
 import { START_TIME } from '../support/startTime';
 
@@ -54,11 +54,11 @@ test.describe('persistence', () => {
 
   test('skipped time survives a reload', async ({ phone }) => {
     await phone.start();
-    await phone.advanceTime(DAY_MS);
+    await phone.advanceTime(HOUR_MS);
 
     await phone.reload();
 
-    expect(await phone.getTime()).toBeGreaterThan(START_TIME + DAY_MS);
+    expect(await phone.getTime()).toBeGreaterThan(START_TIME + HOUR_MS);
   });
 });
 
