@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollArea } from '../../components/ScrollArea';
 import { HomeDock } from '../apps/HomeDock';
-import { StatusPills } from '../safety/StatusPills';
 import { SosHoldLayout } from '../sos/SosHoldLayout';
 import { ContactGrid } from './ContactGrid';
 import { HomeClock } from './HomeClock';
 import { HomeShortcuts } from './HomeShortcuts';
 import { MedicalIdButton } from './MedicalIdButton';
+import { StatusPills } from './StatusPills';
 
 export function HomeScreen() {
   const navigation = useNavigation();

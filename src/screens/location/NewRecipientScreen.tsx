@@ -17,7 +17,7 @@ import {
   listTypedSosNumbers,
   validateTypedRecipient,
   type TypedRecipient,
-} from '../../services/sharing/typedRecipient';
+} from '../../services/contacts/typedRecipient';
 import type { Contact } from '../../storage/records/contact';
 import { createId } from '../../utils/ids';
 import { formatPhoneNumber } from '../../utils/phoneNumber';

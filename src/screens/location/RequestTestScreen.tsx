@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NumberedSteps } from '../../components/NumberedSteps';
 import { Paragraph } from '../../components/Paragraph';
 import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { useStoredData } from '../../hooks/useStoredData';
 import type { ScreenProps } from '../navigation/RouteDefinition';
-import { NumberedSteps } from '../safety/NumberedSteps';
 import { RequestTestProgress } from './RequestTestProgress';
 import { RequestTestResult } from './RequestTestResult';
 import type { LocationRouteParams } from './routes';

@@ -4,7 +4,7 @@ import { MINUTE_MS } from '../../constants/time';
 import type { LocationFix } from '../../device/LocationSource';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useServices } from '../../hooks/useServices';
-import { findLocationFix } from '../../services/sharing/locationFix';
+import { findLocationFix } from '../../services/locationFix';
 
 interface SearchResult {
   fix: LocationFix | null;

@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BigButton } from '../../components/BigButton';
+import { NumberedSteps } from '../../components/NumberedSteps';
 import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { StatusRow } from '../../components/StatusRow';
@@ -14,7 +15,6 @@ import {
   type SettingsGuideName,
 } from '../../services/safety/settingsGuides';
 import type { ScreenProps } from '../navigation/RouteDefinition';
-import { NumberedSteps } from './NumberedSteps';
 
 /** Closes by itself once the setting has been changed. */
 export function SettingsGuideScreen({ route }: ScreenProps<{ guideName: SettingsGuideName }>) {

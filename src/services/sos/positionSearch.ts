@@ -3,7 +3,7 @@ import { SEARCH_RESULT_MAX_AGE_MS } from '../../constants/sos';
 import type { Device } from '../../device/Device';
 import type { LocationFix } from '../../device/LocationSource';
 import type { SosEvent } from '../../storage/records/sosEvent';
-import { findLocationFix } from '../sharing/locationFix';
+import { findLocationFix } from '../locationFix';
 import { toAgeMs, toWallClockTime } from './eventAge';
 import type { EventUpdate } from './eventRepository';
 

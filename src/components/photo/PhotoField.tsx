@@ -1,9 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BigButton } from '../../components/BigButton';
-import { FieldLabel } from '../../components/FieldLabel';
-import { Portrait } from '../../components/Portrait';
 import { RADII, SPACING } from '../../constants/theme';
 import { TARGET_SIZES } from '../../constants/touch';
 import type { SourceImage } from '../../device/PhotoLibrary';
@@ -11,6 +8,9 @@ import { useDialogs } from '../../hooks/useDialogs';
 import { useRequestPermission } from '../../hooks/useRequestPermission';
 import { useServices } from '../../hooks/useServices';
 import { createStyleHook } from '../../hooks/useTheme';
+import { BigButton } from '../BigButton';
+import { FieldLabel } from '../FieldLabel';
+import { Portrait } from '../Portrait';
 import { CameraModal } from './CameraModal';
 import { CropModal } from './CropModal';
 

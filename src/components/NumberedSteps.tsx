@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { SPACING } from '../../constants/theme';
-import { createStyleHook } from '../../hooks/useTheme';
+import { SPACING } from '../constants/theme';
+import { createStyleHook } from '../hooks/useTheme';
+import { AppText } from './AppText';
+import { Card } from './Card';
 
 const BADGE_SIZE_EM = 1.6;
 

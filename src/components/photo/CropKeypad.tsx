@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
-import { Grid } from '../../components/Grid';
-import { Icon, type IconName } from '../../components/Icon';
-import { PressTarget } from '../../components/PressTarget';
 import { RADII, SPACING } from '../../constants/theme';
 import { TARGET_SIZES } from '../../constants/touch';
 import type { CropRegion, SourceImage } from '../../device/PhotoLibrary';
 import { createStyleHook } from '../../hooks/useTheme';
 import { adjustRegion, type CropAdjustment } from '../../utils/cropRegion';
+import { AppText } from '../AppText';
+import { Grid } from '../Grid';
+import { Icon, type IconName } from '../Icon';
+import { PressTarget } from '../PressTarget';
 
 /** In three columns, the arrows have the layout of a keyboard's arrow keys. */
 const KEYS: { adjustment: CropAdjustment; icon: IconName }[] = [

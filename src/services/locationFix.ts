@@ -1,8 +1,8 @@
-import { LOCATION_FIX_TIMEOUT_MS } from '../../constants/limits';
-import { SECOND_MS } from '../../constants/time';
-import type { Device } from '../../device/Device';
-import type { LocationFix } from '../../device/LocationSource';
-import { withTimeout } from '../../utils/timers';
+import { LOCATION_FIX_TIMEOUT_MS } from '../constants/limits';
+import { SECOND_MS } from '../constants/time';
+import type { Device } from '../device/Device';
+import type { LocationFix } from '../device/LocationSource';
+import { withTimeout } from '../utils/timers';
 
 /** Longer than the search's own timeout, so it applies only if the location source hangs. */
 const SOURCE_TIMEOUT_MS = LOCATION_FIX_TIMEOUT_MS + SECOND_MS;

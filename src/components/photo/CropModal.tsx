@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BigButton } from '../../components/BigButton';
 import type { SourceImage } from '../../device/PhotoLibrary';
 import { useServices } from '../../hooks/useServices';
 import { getCenteredRegion } from '../../utils/cropRegion';
+import { BigButton } from '../BigButton';
 import { CropKeypad } from './CropKeypad';
 import { CropPreview } from './CropPreview';
 import { PhotoModal } from './PhotoModal';

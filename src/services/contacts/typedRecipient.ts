@@ -1,6 +1,6 @@
 import type { StoredData } from '../../storage/tables';
 import { isShortNumber, normalizeTextableNumber } from '../../utils/phoneNumber';
-import { validateDraft, type ContactDraft, type DraftResult } from '../contacts/contactDraft';
+import { validateDraft, type ContactDraft, type DraftResult } from './contactDraft';
 
 export type TypedRecipient = Pick<ContactDraft, 'name' | 'phone'>;
 

@@ -1,11 +1,11 @@
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BigButton } from '../../components/BigButton';
-import { Icon } from '../../components/Icon';
 import type { Size } from '../../constants/theme';
 import type { CameraFacing, CameraHandle } from '../../device/CameraView';
 import type { SourceImage } from '../../device/PhotoLibrary';
 import { useServices } from '../../hooks/useServices';
+import { BigButton } from '../BigButton';
+import { Icon } from '../Icon';
 import { PhotoModal } from './PhotoModal';
 
 interface CameraModalProps {

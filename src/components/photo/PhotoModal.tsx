@@ -2,16 +2,16 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import { BigButton } from '../../components/BigButton';
-import { ButtonRow } from '../../components/ButtonRow';
-import { ErrorText } from '../../components/ErrorText';
-import { PinnedArea } from '../../components/PinnedArea';
-import { ScreenLayout } from '../../components/ScreenLayout';
-import { ScreenTitle } from '../../components/ScreenTitle';
 import { RADII, type Size } from '../../constants/theme';
 import { useBackKey } from '../../hooks/useBackKey';
 import { useModal } from '../../hooks/useModal';
 import { createStyleHook } from '../../hooks/useTheme';
+import { BigButton } from '../BigButton';
+import { ButtonRow } from '../ButtonRow';
+import { ErrorText } from '../ErrorText';
+import { PinnedArea } from '../PinnedArea';
+import { ScreenLayout } from '../ScreenLayout';
+import { ScreenTitle } from '../ScreenTitle';
 
 interface PhotoModalProps {
   title: string;
