@@ -1,5 +1,5 @@
 import { expect, test } from '../support/browserTest';
-import { CONFIGURATIONS, formatConfiguration } from './layout/configurations';
+import { formatConfiguration, FULL_CONFIGURATIONS } from './layout/configurations';
 import { CONTACTS_WITH_LONG_NAME, LONG_NAME } from './scenes/home';
 
 test('Home shows all 20 controls on a 360 x 640 phone', async ({ page, phone }) => {
@@ -15,7 +15,7 @@ test('Home shows all 20 controls on a 360 x 640 phone', async ({ page, phone }) 
 
 test('SOS and Medical ID are in view in every configuration', async ({ page, phone }) => {
   await phone.start({ data: { contacts: CONTACTS_WITH_LONG_NAME }, state: { isRingerOff: true } });
-  for (const configuration of CONFIGURATIONS) {
+  for (const configuration of FULL_CONFIGURATIONS) {
     const { viewport, fontScale, ...settings } = configuration;
     await page.setViewportSize(viewport);
     await phone.set({ fontScale });
