@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { useTheme } from '../hooks/useTheme';
+import { Paragraph } from './Paragraph';
 import { ScreenFrame, type ScreenControlProps } from './ScreenFrame';
 import { ScreenTitle } from './ScreenTitle';
 import { ScrollArea } from './ScrollArea';
+import { SideHeader } from './SideHeader';
 
 interface ScreenProps extends ScreenControlProps {
   /** Omit it only if `children` contain a heading. */
@@ -13,11 +16,25 @@ interface ScreenProps extends ScreenControlProps {
 }
 
 /** The standard screen: a title and scrolling content above the bottom bar. */
-export function Screen({ title, subtitle, children, contentStyle, ...controlProps }: ScreenProps) {
+export function Screen({
+  title,
+  subtitle,
+  children,
+  contentStyle,
+  actions,
+  ...controlProps
+}: ScreenProps) {
+  const hasSideTitle = useTheme().isLandscape && title !== undefined && !actions;
+  const sideTitle = hasSideTitle && (
+    <SideHeader>
+      <ScreenTitle title={title} />
+    </SideHeader>
+  );
   return (
-    <ScreenFrame {...controlProps}>
+    <ScreenFrame {...controlProps} actions={actions || sideTitle}>
       <ScrollArea contentStyle={contentStyle}>
-        {title !== undefined && <ScreenTitle title={title} subtitle={subtitle} />}
+        {!hasSideTitle && title !== undefined && <ScreenTitle title={title} subtitle={subtitle} />}
+        {hasSideTitle && subtitle !== undefined && <Paragraph variant="body">{subtitle}</Paragraph>}
         {children}
       </ScrollArea>
     </ScreenFrame>

@@ -16,7 +16,7 @@ export interface ScreenControlProps {
   onBack?(): void;
 }
 
-/** A screen with the bottom bar. Most screens use `Screen` or `ListScreen` instead. */
+/** A screen with the bottom bar. Most screens use `Screen` or `SearchScreen` instead. */
 export function ScreenFrame({
   children,
   actions,

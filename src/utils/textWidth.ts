@@ -25,7 +25,8 @@ export function estimateTextWidth(text: string, fontSize: number): number {
   return (width * fontSize) / 100;
 }
 
+/** Ignores links, which may break anywhere. */
 export function estimateLongestWordWidth(text: string, fontSize: number): number {
-  const words = text.match(/[^ \n-]+-?/g) ?? [];
+  const words = text.replace(/https:\S+/g, '').match(/[^ \n-]+-?/g) ?? [];
   return Math.max(0, ...words.map(word => estimateTextWidth(word, fontSize)));
 }

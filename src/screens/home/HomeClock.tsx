@@ -19,7 +19,7 @@ const NO_BREAK_SPACE = '\u00a0';
 export const HomeClock = memo(function HomeClockView() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontSizes, fullContentWidth } = useTheme();
+  const { fontSizes, isLandscape, fullContentWidth, sideControlsWidth } = useTheme();
   const speaksButtonNames = useStoredData(data => data.settings.speaksButtonNames);
   const formatter = useDateFormatter();
   const now = useCurrentTime(MINUTE_MS);
@@ -33,7 +33,8 @@ export const HomeClock = memo(function HomeClockView() {
     ...[weekday, date].map(text => estimateTextWidth(text, fontSizes.label)),
   );
   const dayPeriodWidth = estimateTextWidth(dayPeriod ?? '', fontSizes.caption);
-  const digitsWidth = fullContentWidth - dateWidth - dayPeriodWidth - SPACING.large;
+  const availableWidth = isLandscape ? sideControlsWidth : fullContentWidth;
+  const digitsWidth = availableWidth - dateWidth - dayPeriodWidth - SPACING.large;
   const fittingSize = Math.floor(digitsWidth / estimateTextWidth(digits, 1));
   const isStacked = fittingSize < fontSizes.clock * MIN_DIGIT_SCALE;
   const fontSize = isStacked ? fontSizes.clock : Math.min(fittingSize, fontSizes.clock);

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollArea } from '../../components/ScrollArea';
+import { useTheme } from '../../hooks/useTheme';
 import { HomeDock } from '../apps/HomeDock';
 import { SosHoldLayout } from '../sos/SosHoldLayout';
 import { ContactGrid } from './ContactGrid';
@@ -10,12 +11,14 @@ import { StatusPills } from './StatusPills';
 
 export function HomeScreen() {
   const navigation = useNavigation();
+  const { isLandscape } = useTheme();
   return (
     <SosHoldLayout
+      sideHeader={isLandscape && <HomeClock />}
       sideButton={<MedicalIdButton onPress={() => navigation.navigate('MedicalId')} />}
     >
       <ScrollArea>
-        <HomeClock />
+        {!isLandscape && <HomeClock />}
         <StatusPills />
         <ContactGrid />
         <HomeDock />

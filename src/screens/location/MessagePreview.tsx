@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 
 const LINK_PATTERN = /(https:\S+ ?)/;
 
-/** The link is a separate text, because `AppText` shrinks a whole text to fit its longest word. */
+/** An SMS body, with its link in smaller type. */
 export const MessagePreview = memo(function MessagePreviewView({ body }: { body: string }) {
   const { t } = useTranslation();
   const [leadingText = '', link, trailingText] = body.split(LINK_PATTERN);

@@ -4,6 +4,8 @@ import { Paragraph } from '../../components/Paragraph';
 import { PinnedArea } from '../../components/PinnedArea';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
+import { SideHeader } from '../../components/SideHeader';
+import { useTheme } from '../../hooks/useTheme';
 
 interface KeypadScreenProps {
   title: string;
@@ -13,11 +15,17 @@ interface KeypadScreenProps {
 
 /** Limits the growth of its text, so that the keypad stays in view at large text sizes. */
 export function KeypadScreen({ title, note, children }: KeypadScreenProps) {
+  const { isLandscape } = useTheme();
+  const header = (
+    <>
+      <ScreenTitle title={title} />
+      <Paragraph variant="caption">{note}</Paragraph>
+    </>
+  );
   return (
-    <Screen>
+    <Screen actions={isLandscape && <SideHeader>{header}</SideHeader>}>
       <PinnedArea style={styles.content}>
-        <ScreenTitle title={title} />
-        <Paragraph variant="caption">{note}</Paragraph>
+        {!isLandscape && header}
         {children}
       </PinnedArea>
     </Screen>

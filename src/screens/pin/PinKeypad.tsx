@@ -98,6 +98,6 @@ const useStyles = createStyleHook(({ colors, viewport }) => ({
   },
   filledDot: { borderColor: colors.accentText, backgroundColor: colors.accentText },
   // Takes the spare height, so that an error does not move the keys.
-  errorArea: { flexGrow: 1 },
+  errorArea: { flexGrow: 1, marginBottom: SPACING.tiny },
   key: { minHeight: Math.max(TARGET_SIZES.minimum, viewport.height / 10), paddingHorizontal: 0 },
 }));

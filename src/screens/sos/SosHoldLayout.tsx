@@ -3,6 +3,7 @@ import { View, type GestureResponderEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { ScreenLayout } from '../../components/ScreenLayout';
+import { SideHeader } from '../../components/SideHeader';
 import { SPACING } from '../../constants/theme';
 import { useHoldGesture } from '../../hooks/useHoldGesture';
 import { useServices } from '../../hooks/useServices';
@@ -14,10 +15,12 @@ interface SosHoldLayoutProps {
   children: ReactNode;
   /** Pinned beside the SOS button. */
   sideButton: ReactNode;
+  /** Shown above the buttons in landscape. */
+  sideHeader?: ReactNode;
 }
 
 /** A screen with the SOS button. During a hold, the overlay replaces everything but that button. */
-export function SosHoldLayout({ children, sideButton }: SosHoldLayoutProps) {
+export function SosHoldLayout({ children, sideButton, sideHeader }: SosHoldLayoutProps) {
   const styles = useStyles();
   const { sos, pressDebouncer } = useServices();
   const hold = useStore(sos, state => state.hold);
@@ -40,14 +43,17 @@ export function SosHoldLayout({ children, sideButton }: SosHoldLayoutProps) {
   }
 
   const controls = (
-    <View style={styles.emergencyRow}>
-      <View style={styles.sosCell}>
-        <SosButton />
+    <>
+      {sideHeader && <SideHeader>{sideHeader}</SideHeader>}
+      <View style={styles.emergencyRow}>
+        <View style={styles.sosCell}>
+          <SosButton />
+        </View>
+        <View style={styles.sideCell}>
+          <View style={hold === null ? styles.sideButton : styles.hidden}>{sideButton}</View>
+        </View>
       </View>
-      <View style={styles.sideCell}>
-        <View style={hold === null ? styles.sideButton : styles.hidden}>{sideButton}</View>
-      </View>
-    </View>
+    </>
   );
   return (
     <GestureDetector gesture={screenGesture}>
