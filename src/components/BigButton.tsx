@@ -33,7 +33,7 @@ const TEXT_VARIANTS: Record<keyof typeof TARGET_SIZES, TextVariant> = {
   large: 'title',
 };
 
-interface BigButtonProps extends Pick<
+export interface BigButtonProps extends Pick<
   PressTargetProps,
   'label' | 'onPress' | 'isDisabled' | 'isSecret' | 'hasInitialFocus' | 'repeatGroup'
 > {

@@ -1,10 +1,11 @@
 import { useContext, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/theme';
+import { FailedValidationCountContext } from '../hooks/useForm';
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { useTheme } from '../hooks/useTheme';
-import { ErrorText } from './ErrorText';
 import { FieldLabel } from './FieldLabel';
+import { FormError } from './FormError';
 import { ScrollToViewContext } from './ScrollArea';
 import { TextBox, type TextBoxProps } from './TextBox';
 
@@ -16,24 +17,26 @@ export interface TextFieldProps extends Omit<TextBoxProps, 'hasError' | 'onFocus
   error?: string | null;
 }
 
-/** A labelled input that scrolls into view for the keyboard, and when it gets an error. */
+/** A labelled input that scrolls into view for the keyboard, and on each submit that it fails. */
 export function TextField({ hint, error, ...textBoxProps }: TextFieldProps) {
   const scrollToView = useContext(ScrollToViewContext);
+  const failedValidationCount = useContext(FailedValidationCountContext);
   const keyboardHeight = useKeyboardHeight();
   const { viewport, fontSizes } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const fieldRef = useRef<View>(null);
   const inputRef = useRef<View>(null);
 
+  const errorKey = error ? `${failedValidationCount} ${error}` : null;
   const isTyping = isFocused && keyboardHeight > 0;
   const hasRoomForLabel =
     viewport.height - keyboardHeight >= MIN_LINE_COUNT_FOR_LABEL * fontSizes.body;
   useEffect(() => {
     const view = hasRoomForLabel ? fieldRef.current : inputRef.current;
-    if (view !== null && (isTyping || error)) {
+    if (view !== null && (isTyping || errorKey !== null)) {
       scrollToView?.(view);
     }
-  }, [isTyping, error, hasRoomForLabel, scrollToView]);
+  }, [isTyping, errorKey, hasRoomForLabel, scrollToView]);
 
   return (
     <View ref={fieldRef} collapsable={false} style={styles.field}>
@@ -46,7 +49,7 @@ export function TextField({ hint, error, ...textBoxProps }: TextFieldProps) {
           onBlur={() => setIsFocused(false)}
         />
       </View>
-      {error ? <ErrorText>{error}</ErrorText> : null}
+      {error ? <FormError>{error}</FormError> : null}
     </View>
   );
 }

@@ -1,4 +1,5 @@
-import { createContext } from 'react';
+import { createContext, useMemo } from 'react';
+import { useIsScreenOpen } from './useIsScreenOpen';
 import { useRequiredContext } from './useRequiredContext';
 
 export interface MessageOptions {
@@ -22,6 +23,21 @@ export interface Dialogs {
 
 export const DialogsContext = createContext<Dialogs | null>(null);
 
-export function useDialogs(): Dialogs {
+/** Dialogs that appear over any screen: for the result of a write, which must not be missed. */
+export function useAppDialogs(): Dialogs {
   return useRequiredContext(DialogsContext);
+}
+
+/** The calling screen's dialogs. Once that screen has closed, a request resolves as dismissed. */
+export function useDialogs(): Dialogs {
+  const dialogs = useAppDialogs();
+  const isScreenOpen = useIsScreenOpen();
+  return useMemo(
+    () => ({
+      showMessage: options => (isScreenOpen() ? dialogs.showMessage(options) : Promise.resolve()),
+      requestConfirmation: options =>
+        isScreenOpen() ? dialogs.requestConfirmation(options) : Promise.resolve(false),
+    }),
+    [dialogs, isScreenOpen],
+  );
 }

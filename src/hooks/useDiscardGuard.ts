@@ -1,34 +1,36 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDialogs } from './useDialogs';
 
-/**
- * Asks for confirmation before a screen with `hasChanges` is removed. Call the returned function
- * after a successful save, before navigating away.
- */
-export function useDiscardGuard(hasChanges: boolean): () => void {
+/** Asks for confirmation before a screen with `hasChanges` is removed. */
+export function useDiscardGuard(hasChanges: boolean) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { requestConfirmation } = useDialogs();
   const isDisabledRef = useRef(false);
+  const isDiscardedRef = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    const shouldLeave =
-      isDisabledRef.current ||
-      (await requestConfirmation({
+    if (!isDisabledRef.current) {
+      isDiscardedRef.current = await requestConfirmation({
         title: t('common.discardTitle'),
         message: t('common.discardMessage'),
         confirmLabel: t('common.discard'),
         cancelLabel: t('common.keepEditing'),
         isDestructive: true,
-      }));
-    if (shouldLeave) {
+      });
+    }
+    if (isDisabledRef.current || isDiscardedRef.current) {
       navigation.dispatch(data.action);
     }
   });
 
-  return useCallback(() => {
-    isDisabledRef.current = true;
-  }, []);
+  return {
+    /** Call it after a successful save, before navigating away. */
+    disable(): void {
+      isDisabledRef.current = true;
+    },
+    isDiscarded: () => isDiscardedRef.current,
+  };
 }

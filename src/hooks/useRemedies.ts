@@ -9,6 +9,7 @@ import { useEnableRinger } from './useEnableRinger';
 import { useOpenSystemSettings } from './useOpenSystemSettings';
 import { useRequestHomeRole } from './useRequestHomeRole';
 import { useRequestPermission } from './useRequestPermission';
+import { useRequestSmsPermissions } from './useRequestSmsPermissions';
 import { useServices } from './useServices';
 import { useShowSettingsGuide } from './useShowSettingsGuide';
 
@@ -22,6 +23,7 @@ export function useRemedies(): Record<FindingName, () => unknown> {
   const openSystemSettings = useOpenSystemSettings();
   const requestHomeRole = useRequestHomeRole();
   const requestPermission = useRequestPermission();
+  const requestSmsPermissions = useRequestSmsPermissions();
   const showSettingsGuide = useShowSettingsGuide();
 
   function addSosRecipient(): void {
@@ -39,12 +41,6 @@ export function useRemedies(): Record<FindingName, () => unknown> {
         return;
       }
     }
-  }
-
-  /** Both permissions share one dialog, but Android grants each only when it is requested. */
-  function requestSmsPermissions(): Promise<void> {
-    const { supportsIncomingSms } = deviceStatus.getState();
-    return requestPermissions(supportsIncomingSms ? ['sendSms', 'receiveSms'] : ['sendSms']);
   }
 
   /** A request counts approximate location as granted, even when Android shows no dialog. */

@@ -1,13 +1,13 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DataUpdate } from '../storage/store';
-import { useDialogs } from './useDialogs';
+import { useAppDialogs } from './useDialogs';
 import { useServices } from './useServices';
 
 /** Returns a function that runs `operation`, shows its failure, and resolves whether it succeeded. */
 export function useSave(): (operation: () => Promise<unknown>) => Promise<boolean> {
   const { t } = useTranslation();
-  const { showMessage } = useDialogs();
+  const { showMessage } = useAppDialogs();
   return useCallback(
     async operation => {
       try {

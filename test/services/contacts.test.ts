@@ -4,7 +4,7 @@ import {
   listImportableEntries,
   listPhoneChoices,
 } from '../../src/services/contacts/addressBookImport';
-import { createDraft, validateDraft } from '../../src/services/contacts/contactDraft';
+import { createContactDraft, validateContactDraft } from '../../src/services/contacts/contactDraft';
 import { deleteContact, saveContact } from '../../src/services/contacts/contactUpdates';
 import { listUpdateEffects } from '../../src/services/contacts/updateEffects';
 import type { Contact } from '../../src/storage/records/contact';
@@ -114,25 +114,28 @@ describe('listUpdateEffects', () => {
   });
 });
 
-describe('validateDraft', () => {
+describe('validateContactDraft', () => {
   test.each([
     ['+12025550143', 'US'],
     ['+12025550143', null],
     ['+2412978921', 'GA'],
     ['116117', 'DE'],
   ])('keeps the unedited number %s in %s', (phone, region) => {
-    const draft = createDraft({ ...getContact(ANNA.id), phone }, region);
-    expect(validateDraft(draft, region)).toMatchObject({ fields: { phone } });
+    const draft = createContactDraft({ ...getContact(ANNA.id), phone }, region);
+    expect(validateContactDraft(draft, region)).toMatchObject({ values: { phone } });
   });
 
   test('removes invisible marks and extra spaces from a name', () => {
-    const draft = { ...createDraft(getContact(ANNA.id), 'US'), name: '\u200e Anna \n Marie ' };
-    expect(validateDraft(draft, 'US')).toMatchObject({ fields: { name: 'Anna Marie' } });
+    const draft = {
+      ...createContactDraft(getContact(ANNA.id), 'US'),
+      name: '\u200e Anna \n Marie ',
+    };
+    expect(validateContactDraft(draft, 'US')).toMatchObject({ values: { name: 'Anna Marie' } });
   });
 
   test('counts a character outside the BMP once', () => {
-    const draft = { ...createDraft(getContact(ANNA.id), 'US'), name: '𠮷'.repeat(40) };
-    expect(validateDraft(draft, 'US').isValid).toBe(true);
+    const draft = { ...createContactDraft(getContact(ANNA.id), 'US'), name: '𠮷'.repeat(40) };
+    expect(validateContactDraft(draft, 'US').isValid).toBe(true);
   });
 });
 

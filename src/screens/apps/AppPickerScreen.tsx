@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchScreen } from '../../components/SearchScreen';
 import type { LaunchableApp } from '../../device/LauncherRole';
 import { useAppCatalog } from '../../hooks/useAppCatalog';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDeviceStatus } from '../../hooks/useDeviceStatus';
 import { useCommit } from '../../hooks/useSave';
 import { useStoredData } from '../../hooks/useStoredData';
@@ -24,7 +24,7 @@ function getAppLabel(app: LaunchableApp): string {
 
 export function AppPickerScreen({ route: { params: position } }: ScreenProps<SlotPosition>) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const commit = useCommit();
   const locale = useDeviceStatus(status => status.locale);
   const slots = useStoredData(data => data.appSlots);
@@ -42,11 +42,11 @@ export function AppPickerScreen({ route: { params: position } }: ScreenProps<Slo
     async (app: LaunchableApp) => {
       // A placed app's slot can hold an activity name from before an update.
       const isSaved = await commit(placeApp(position, slotsByApp.get(app) ?? app));
-      if (isSaved && navigation.isFocused()) {
-        navigation.goBack();
+      if (isSaved) {
+        closeScreen();
       }
     },
-    [commit, navigation, position, slotsByApp],
+    [commit, closeScreen, position, slotsByApp],
   );
 
   const renderRow = useCallback(

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { BigButton } from '../../components/BigButton';
 import { Question } from '../../components/Question';
 import { Screen } from '../../components/Screen';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDeviceStatus } from '../../hooks/useDeviceStatus';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useRequestHomeRole } from '../../hooks/useRequestHomeRole';
@@ -11,18 +11,11 @@ import { switchToStandardHome } from '../../services/apps/homeRole';
 
 export function SwitchHomeScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { launcher } = useServices().device;
   const { showMessage } = useDialogs();
   const requestHomeRole = useRequestHomeRole();
   const isDefaultHome = useDeviceStatus(status => status.isDefaultHome);
-
-  function closeScreen(): void {
-    // A Home intent may have closed it already.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
 
   async function switchHome(): Promise<void> {
     if (await switchToStandardHome(launcher)) {

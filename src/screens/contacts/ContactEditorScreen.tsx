@@ -21,7 +21,7 @@ export function ContactEditorScreen({ route }: ScreenProps<ContactRouteParams['C
 
   function finishImport(fields: ImportedFields): void {
     // A photo that the helper chose is kept, but not the face of a previously imported person.
-    const { photoUri } = editor.draft;
+    const { photoUri } = editor.form.draft;
     const chosenPhotoUri = photoUri === importedPhotoUriRef.current ? null : photoUri;
     importedPhotoUriRef.current = fields.photoUri;
     editor.importFields({ ...fields, photoUri: chosenPhotoUri ?? fields.photoUri });

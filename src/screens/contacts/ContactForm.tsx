@@ -1,17 +1,17 @@
-import { Fragment, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import { BigButton } from '../../components/BigButton';
 import { ErrorText } from '../../components/ErrorText';
+import { FormScreen } from '../../components/FormScreen';
+import { NameField } from '../../components/NameField';
 import { PhoneField } from '../../components/PhoneField';
 import { PhotoField } from '../../components/photo/PhotoField';
-import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
-import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { SPACING } from '../../constants/theme';
 import { useStoredData } from '../../hooks/useStoredData';
 import { isUsedForSharing } from '../../services/contacts/contactReferences';
-import { countCharacters, normalizeLine } from '../../utils/text';
+import { normalizeLine } from '../../utils/text';
 import { SosSwitch } from './SosSwitch';
 import { TileMap } from './TileMap';
 import type { ContactEditor } from './useContactEditor';
@@ -24,24 +24,14 @@ interface ContactFormProps {
 
 export function ContactForm({ editor, isImportDenied, onStartImport }: ContactFormProps) {
   const { t } = useTranslation();
-  const { initialContact, isNew, draft, errors, updateDraft } = editor;
+  const { form, initialContact, isNew } = editor;
+  const { draft, errors, updateDraft } = form;
   const isSharingRecipient = useStoredData(data => isUsedForSharing(data, initialContact));
   const phoneInputRef = useRef<TextInput>(null);
-  const normalizedName = normalizeLine(draft.name);
-  const nameLengths = { length: countCharacters(normalizedName), limit: MAX_NAME_LENGTH };
-
-  const saveButton = (
-    <BigButton
-      label={t('common.save')}
-      icon="check"
-      variant="primary"
-      onPress={editor.submitDraft}
-    />
-  );
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={isNew ? t('contacts.editor.addTitle') : t('contacts.editor.editTitle')}
-      barAction={saveButton}
     >
       {isNew && (
         <BigButton
@@ -53,46 +43,40 @@ export function ContactForm({ editor, isImportDenied, onStartImport }: ContactFo
         />
       )}
       {isImportDenied && <ErrorText>{t('contacts.import.denied')}</ErrorText>}
-      {/* Remounting makes an unchanged error scroll into view and be announced again. */}
-      <Fragment key={editor.failedSubmitCount}>
-        <TextField
-          label={t('contacts.editor.name')}
-          value={draft.name}
-          error={errors.name && t(`contacts.nameErrors.${errors.name}`, nameLengths)}
-          onChangeText={name => updateDraft({ name })}
-          autoCapitalize="words"
-          autoCorrect={false}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => phoneInputRef.current?.focus()}
-        />
-        <PhoneField
-          ref={phoneInputRef}
-          hint={isSharingRecipient ? t('contacts.editor.linkedPhoneHint') : undefined}
-          value={draft.phone}
-          error={errors.phone}
-          onChangeText={phone => updateDraft({ phone })}
-        />
-        <SosSwitch
-          membership={editor.sosMembership}
-          value={draft.isSosRecipient}
-          onChange={isSosRecipient => updateDraft({ isSosRecipient })}
-        />
-        <PhotoField photoUri={draft.photoUri} onChange={photoUri => updateDraft({ photoUri })} />
-        <TextField
-          label={t('contacts.editor.email')}
-          value={draft.email}
-          error={errors.email && t(`contacts.emailErrors.${errors.email}`)}
-          onChangeText={email => updateDraft({ email })}
-          inputMode="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-      </Fragment>
+      <NameField
+        value={draft.name}
+        error={errors.name}
+        onChangeText={name => updateDraft({ name })}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => phoneInputRef.current?.focus()}
+      />
+      <PhoneField
+        ref={phoneInputRef}
+        hint={isSharingRecipient ? t('contacts.editor.linkedPhoneHint') : undefined}
+        value={draft.phone}
+        error={errors.phone}
+        onChangeText={phone => updateDraft({ phone })}
+      />
+      <SosSwitch
+        membership={editor.sosMembership}
+        value={draft.isSosRecipient}
+        onChange={isSosRecipient => updateDraft({ isSosRecipient })}
+      />
+      <PhotoField photoUri={draft.photoUri} onChange={photoUri => updateDraft({ photoUri })} />
+      <TextField
+        label={t('contacts.editor.email')}
+        value={draft.email}
+        error={errors.email && t(`contacts.emailErrors.${errors.email}`)}
+        onChangeText={email => updateDraft({ email })}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
       <TileMap
         contact={{
           ...initialContact,
-          name: normalizedName || t('contacts.tiles.newPerson'),
+          name: normalizeLine(draft.name) || t('contacts.tiles.newPerson'),
           photoUri: draft.photoUri,
           tilePosition: draft.tilePosition,
         }}
@@ -109,7 +93,7 @@ export function ContactForm({ editor, isImportDenied, onStartImport }: ContactFo
           style={styles.deleteButton}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -1,25 +1,25 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../../hooks/useDialogs';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useForm } from '../../hooks/useForm';
 import { useRegion } from '../../hooks/useRegion';
-import { useCommit } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useStoredData } from '../../hooks/useStoredData';
 import {
-  createDraft,
-  validateDraft,
+  createContactDraft,
+  validateContactDraft,
   type ContactDraft,
-  type DraftErrors,
+  type ContactFields,
+  type ContactValidation,
 } from '../../services/contacts/contactDraft';
 import { deleteContact, saveContact } from '../../services/contacts/contactUpdates';
-import { getSosMembership } from '../../services/contacts/sosMembership';
+import { getSosMembership, type SosMembership } from '../../services/contacts/sosMembership';
 import { findFreeTile } from '../../services/contacts/tilePlacement';
 import { listUpdateEffects } from '../../services/contacts/updateEffects';
 import type { Services } from '../../services/createServices';
 import type { Contact } from '../../storage/records/contact';
 import type { DataUpdate } from '../../storage/store';
+import type { StoredData } from '../../storage/tables';
 import { createId } from '../../utils/ids';
 import { normalizePhoneNumber } from '../../utils/phoneNumber';
 import type { ContactRouteParams } from './routes';
@@ -46,41 +46,45 @@ function getInitialContact({ store, device }: Services, params: EditorParams): C
 /** Holds the editor's draft, and commits or deletes the contact. */
 export function useContactEditor(params: EditorParams) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const services = useServices();
   const region = useRegion();
-  const commit = useCommit();
   const { requestConfirmation } = useDialogs();
 
   const [initialContact] = useState(() => getInitialContact(services, params));
-  const [initialDraft] = useState(() => ({
-    ...createDraft(initialContact, region),
-    isSosRecipient: params.isSosRecipient ? true : null,
-  }));
-  const [draft, setDraft] = useState<ContactDraft>(initialDraft);
-  const [errors, setErrors] = useState<DraftErrors>({});
-  const [failedSubmitCount, setFailedSubmitCount] = useState(0);
-  const disableDiscardGuard = useDiscardGuard(
-    JSON.stringify(draft) !== JSON.stringify(initialDraft),
-  );
+  const form = useForm({ createDraft, validateDraft, onSubmit: confirmAndSave });
+  const sosMembership = useStoredData(data => getDraftMembership(data, form.draft));
 
-  const phoneResult = normalizePhoneNumber(draft.phone, region);
-  const target = { id: initialContact.id, phone: phoneResult.isValid ? phoneResult.phone : null };
-  const sosMembership = useStoredData(data => getSosMembership(data, target));
+  function createDraft(): ContactDraft {
+    return {
+      ...createContactDraft(initialContact, region),
+      isSosRecipient: params.isSosRecipient ? true : null,
+    };
+  }
 
-  function updateDraft(changes: Partial<ContactDraft>): void {
-    setDraft(current => ({ ...current, ...changes }));
-    setErrors(current =>
-      Object.fromEntries(Object.entries(current).filter(([field]) => !(field in changes))),
-    );
+  function getDraftMembership(data: StoredData, draft: ContactDraft): SosMembership {
+    const result = normalizePhoneNumber(draft.phone, region);
+    return getSosMembership(data, {
+      id: initialContact.id,
+      phone: result.isValid ? result.phone : null,
+    });
+  }
+
+  /** The switch is hidden while the SOS list is full, so its value does not apply. */
+  function getSosChoice(draft: ContactDraft): boolean | null {
+    return getDraftMembership(services.store.getData(), draft) === 'full'
+      ? null
+      : draft.isSosRecipient;
+  }
+
+  function validateDraft(draft: ContactDraft): ContactValidation {
+    return validateContactDraft({ ...draft, isSosRecipient: getSosChoice(draft) }, region);
   }
 
   /** Shows errors at once, because the helper did not type these values. */
   function importFields(fields: Partial<ContactDraft>): void {
-    const importedDraft = { ...draft, ...fields };
-    const result = validateDraft(importedDraft, region);
-    setDraft(importedDraft);
-    setErrors(result.isValid ? {} : result.errors);
+    const importedDraft = { ...form.draft, ...fields };
+    form.setDraft(importedDraft);
+    form.validateAndShowErrors(importedDraft);
   }
 
   function describeEffects(update: DataUpdate, name: string): string {
@@ -89,26 +93,12 @@ export function useContactEditor(params: EditorParams) {
       .join(' ');
   }
 
-  async function commitAndClose(update: DataUpdate): Promise<void> {
-    if (await commit(update)) {
-      disableDiscardGuard();
-      navigation.goBack();
-    }
-  }
-
-  async function submitDraft(): Promise<void> {
-    const isSosRecipient = sosMembership === 'full' ? null : draft.isSosRecipient;
-    const result = validateDraft({ ...draft, isSosRecipient }, region);
-    if (!result.isValid) {
-      setErrors(result.errors);
-      setFailedSubmitCount(count => count + 1);
-      return;
-    }
+  async function confirmAndSave(fields: ContactFields): Promise<void> {
     const update = saveContact(
-      { ...initialContact, ...result.fields },
-      { isSosRecipient, vacatedPosition: initialContact.tilePosition },
+      { ...initialContact, ...fields },
+      { isSosRecipient: getSosChoice(form.draft), vacatedPosition: initialContact.tilePosition },
     );
-    const message = describeEffects(update, result.fields.name);
+    const message = describeEffects(update, fields.name);
     const isConfirmed =
       message === '' ||
       (await requestConfirmation({
@@ -119,7 +109,7 @@ export function useContactEditor(params: EditorParams) {
         isDestructive: true,
       }));
     if (isConfirmed) {
-      await commitAndClose(update);
+      await form.commitAndClose(update);
     }
   }
 
@@ -133,20 +123,10 @@ export function useContactEditor(params: EditorParams) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await commitAndClose(update);
+      await form.commitAndClose(update);
     }
   }
 
-  return {
-    initialContact,
-    isNew: initialContact.id !== params.contactId,
-    draft,
-    errors,
-    failedSubmitCount,
-    sosMembership,
-    updateDraft,
-    importFields,
-    submitDraft,
-    confirmDeletion,
-  };
+  const isNew = initialContact.id !== params.contactId;
+  return { form, initialContact, isNew, sosMembership, importFields, confirmDeletion };
 }

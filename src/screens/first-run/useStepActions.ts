@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRequestHomeRole } from '../../hooks/useRequestHomeRole';
 import { useRequestPermission } from '../../hooks/useRequestPermission';
 import { useRequestReturnShortcut } from '../../hooks/useRequestReturnShortcut';
+import { useRequestSmsPermissions } from '../../hooks/useRequestSmsPermissions';
 import { useServices } from '../../hooks/useServices';
 import { answerLauncherChoice, goToNextStep, type FirstRunStep } from '../../services/firstRun';
 
@@ -10,16 +11,9 @@ export function useStepActions(step: FirstRunStep) {
   const services = useServices();
   const navigation = useNavigation();
   const requestPermission = useRequestPermission();
+  const requestSmsPermissions = useRequestSmsPermissions();
   const requestReturnShortcut = useRequestReturnShortcut();
   const requestHomeRole = useRequestHomeRole();
-
-  /** Receiving is in the same permission group, so it needs no second dialog. SOS replies use it. */
-  async function requestSmsPermissions(): Promise<void> {
-    const isGranted = await requestPermission('sendSms');
-    if (isGranted && services.deviceStatus.getState().supportsIncomingSms) {
-      await requestPermission('receiveSms');
-    }
-  }
 
   async function acceptStep(): Promise<void> {
     switch (step) {

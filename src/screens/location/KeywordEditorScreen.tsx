@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BigButton } from '../../components/BigButton';
+import { FormScreen } from '../../components/FormScreen';
 import { Paragraph } from '../../components/Paragraph';
-import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { MAX_KEYWORD_LENGTH } from '../../constants/sharing';
+import { useForm } from '../../hooks/useForm';
 import { useStoredData } from '../../hooks/useStoredData';
 import { updateSettings } from '../../services/settingsUpdates';
 import {
@@ -12,47 +11,45 @@ import {
   normalizeKeyword,
   type KeywordError,
 } from '../../services/sharing/keyword';
-import { useCommitAndClose } from './useCommitAndClose';
+import type { ValidationResult } from '../../utils/validation';
+
+function validateDraft(draft: {
+  keyword: string;
+}): ValidationResult<string, { keyword: KeywordError }> {
+  const keyword = normalizeKeyword(draft.keyword);
+  const error = findKeywordError(keyword);
+  return error === null
+    ? { isValid: true, values: keyword }
+    : { isValid: false, errors: { keyword: error } };
+}
 
 export function KeywordEditorScreen() {
   const { t } = useTranslation();
   const storedKeyword = useStoredData(data => data.settings.keyword);
-  const [input, setInput] = useState(storedKeyword);
-  const [error, setError] = useState<KeywordError | null>(null);
-  const commitAndClose = useCommitAndClose(input !== storedKeyword);
+  const form = useForm({
+    createDraft: () => ({ keyword: storedKeyword }),
+    validateDraft,
+    onSubmit: saveKeyword,
+  });
+  const error = form.errors.keyword;
 
-  function changeInput(text: string): void {
-    setInput(text);
-    setError(null);
-  }
-
-  async function saveKeyword(): Promise<void> {
-    const keyword = normalizeKeyword(input);
-    const keywordError = findKeywordError(keyword);
-    setError(keywordError);
-    if (keywordError === null) {
-      await commitAndClose(updateSettings({ keyword }));
-    }
+  function saveKeyword(keyword: string): Promise<void> {
+    return form.commitAndClose(updateSettings({ keyword }));
   }
 
   return (
-    <Screen
-      title={t('location.keyword.title')}
-      barAction={
-        <BigButton label={t('common.save')} icon="check" variant="primary" onPress={saveKeyword} />
-      }
-    >
+    <FormScreen form={form} title={t('location.keyword.title')}>
       <TextField
         label={t('location.keyword.label')}
         hint={t('location.keyword.hint')}
-        value={input}
+        value={form.draft.keyword}
         error={error && t(`location.keyword.errors.${error}`, { limit: MAX_KEYWORD_LENGTH })}
         autoCapitalize="characters"
         autoCorrect={false}
-        onChangeText={changeInput}
-        onSubmitEditing={saveKeyword}
+        onChangeText={keyword => form.updateDraft({ keyword })}
+        onSubmitEditing={form.submitDraft}
       />
       <Paragraph>{t('location.keyword.reminder')}</Paragraph>
-    </Screen>
+    </FormScreen>
   );
 }

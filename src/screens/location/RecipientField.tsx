@@ -1,10 +1,12 @@
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BigButton } from '../../components/BigButton';
 import { ContactPicker } from '../../components/ContactPicker';
-import { ErrorText } from '../../components/ErrorText';
 import { FieldLabel } from '../../components/FieldLabel';
+import { FormError } from '../../components/FormError';
 import { MAX_AUTO_SHARE_CONTACTS } from '../../constants/limits';
 import { useDialogs } from '../../hooks/useDialogs';
+import { FailedValidationCountContext } from '../../hooks/useForm';
 import type { ContactWithPhone } from '../../services/people';
 import { ScrollTarget } from './ScrollTarget';
 import { useNewRecipient } from './useNewRecipient';
@@ -13,19 +15,18 @@ import { useTextableContacts } from './useTextableContacts';
 interface RecipientFieldProps {
   contactIds: string[];
   onChange(contactIds: string[]): void;
-  /** The number of saves rejected for empty `contactIds`. Each one scrolls to the error. */
-  refusedSaveCount: number;
+  hasError: boolean;
 }
 
 /** Chooses up to `MAX_AUTO_SHARE_CONTACTS` contacts, by face or by typing a new one. */
-export function RecipientField({ contactIds, onChange, refusedSaveCount }: RecipientFieldProps) {
+export function RecipientField({ contactIds, onChange, hasError }: RecipientFieldProps) {
   const { t } = useTranslation();
   const { showMessage } = useDialogs();
+  const failedValidationCount = useContext(FailedValidationCountContext);
   const contacts = useTextableContacts();
   const openNewRecipient = useNewRecipient(({ id }) => onChange([...new Set([...contactIds, id])]));
   const limit = MAX_AUTO_SHARE_CONTACTS;
   const isFull = contactIds.length >= limit;
-  const hasError = refusedSaveCount > 0 && contactIds.length === 0;
 
   function showLimitMessage(): void {
     showMessage({
@@ -50,8 +51,8 @@ export function RecipientField({ contactIds, onChange, refusedSaveCount }: Recip
         label={t('location.recipients.label')}
         hint={t('location.recipients.hint', { limit })}
       />
-      <ScrollTarget scrollKey={hasError ? refusedSaveCount : null}>
-        <ErrorText>{t('location.recipients.required')}</ErrorText>
+      <ScrollTarget scrollKey={hasError ? failedValidationCount : null}>
+        <FormError>{t('location.recipients.required')}</FormError>
       </ScrollTarget>
       <ContactPicker contacts={contacts} checkedIds={contactIds} onPick={toggleContact} />
       <BigButton

@@ -1,19 +1,21 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BigButton } from '../../components/BigButton';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
-import { Screen } from '../../components/Screen';
+import { FormScreen } from '../../components/FormScreen';
 import { StatusRow } from '../../components/StatusRow';
 import { AUTO_SHARE_INTERVAL_MINUTES } from '../../constants/limits';
+import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
 import { countSlotsPerDay } from '../../services/sharing/scheduleSlots';
-import { createScheduleDraft, type ScheduleDraft } from '../../services/sharing/sharingDrafts';
+import {
+  createScheduleDraft,
+  validateScheduleDraft,
+  type ScheduleDraft,
+} from '../../services/sharing/sharingDrafts';
 import { saveSchedule } from '../../services/sharing/sharingUpdates';
 import type { ScreenProps } from '../navigation/RouteDefinition';
 import { RecipientField } from './RecipientField';
 import type { LocationRouteParams } from './routes';
 import { ScheduleWindowField } from './ScheduleWindowField';
-import { useCommitAndClose } from './useCommitAndClose';
 import { useSharingAccess } from './useSharingAccess';
 
 export function ScheduleEditorScreen({
@@ -23,40 +25,32 @@ export function ScheduleEditorScreen({
   const { t } = useTranslation();
   const { device, store } = useServices();
   const { prepareFeature } = useSharingAccess();
-  const [initialDraft] = useState(() => createScheduleDraft(store.getData(), scheduleId));
-  const [draft, setDraft] = useState(initialDraft);
-  const [refusedSaveCount, setRefusedSaveCount] = useState(0);
-  const commitAndClose = useCommitAndClose(JSON.stringify(draft) !== JSON.stringify(initialDraft));
+  const form = useForm({
+    createDraft: () => createScheduleDraft(store.getData(), scheduleId),
+    validateDraft: validateScheduleDraft,
+    onSubmit: saveValues,
+  });
+  const { draft, errors, updateDraft } = form;
   const recipientCount = draft.contactIds.length;
   const slotCount = countSlotsPerDay(draft);
 
-  function updateDraft(changes: Partial<ScheduleDraft>): void {
-    setDraft(currentDraft => ({ ...currentDraft, ...changes }));
-  }
-
-  async function saveDraft(): Promise<void> {
-    if (recipientCount === 0) {
-      setRefusedSaveCount(count => count + 1);
-      return;
-    }
-    const enabled = draft.enabled && (await prepareFeature('schedule'));
-    await commitAndClose(saveSchedule(device.clock, { ...draft, enabled }));
+  async function saveValues(schedule: ScheduleDraft): Promise<void> {
+    const enabled = schedule.enabled && (await prepareFeature('schedule'));
+    await form.commitAndClose(saveSchedule(device.clock, { ...schedule, enabled }));
   }
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={
         scheduleId === undefined
           ? t('location.schedules.addTitle')
           : t('location.schedules.editTitle')
       }
-      barAction={
-        <BigButton label={t('common.save')} icon="check" variant="primary" onPress={saveDraft} />
-      }
     >
       <RecipientField
         contactIds={draft.contactIds}
-        refusedSaveCount={refusedSaveCount}
+        hasError={errors.contactIds !== undefined}
         onChange={contactIds => updateDraft({ contactIds })}
       />
       <ChoiceGroup
@@ -79,6 +73,6 @@ export function ScheduleEditorScreen({
         }
         detail={t('location.schedules.costHint')}
       />
-    </Screen>
+    </FormScreen>
   );
 }

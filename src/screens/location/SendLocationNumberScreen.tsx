@@ -1,50 +1,49 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BigButton } from '../../components/BigButton';
+import { FormScreen } from '../../components/FormScreen';
 import { PhoneField } from '../../components/PhoneField';
-import { Screen } from '../../components/Screen';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useForm } from '../../hooks/useForm';
 import { useRegion } from '../../hooks/useRegion';
 import { normalizeTextableNumber, type PhoneNumberError } from '../../utils/phoneNumber';
+import type { ValidationResult } from '../../utils/validation';
 
 export function SendLocationNumberScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const region = useRegion();
-  const [input, setInput] = useState('');
-  const [error, setError] = useState<PhoneNumberError | null>(null);
-  const disableDiscardGuard = useDiscardGuard(input !== '');
+  const form = useForm({
+    createDraft: () => ({ phone: '' }),
+    validateDraft,
+    onSubmit: openPreview,
+  });
 
-  function changeInput(text: string): void {
-    setInput(text);
-    setError(null);
+  function validateDraft(draft: {
+    phone: string;
+  }): ValidationResult<string, { phone: PhoneNumberError }> {
+    const result = normalizeTextableNumber(draft.phone, region);
+    return result.isValid
+      ? { isValid: true, values: result.phone }
+      : { isValid: false, errors: { phone: result.error } };
   }
 
-  function openPreview(): void {
-    const result = normalizeTextableNumber(input, region);
-    if (result.isValid) {
-      disableDiscardGuard();
-      navigation.navigate('SendLocationPreview', { phone: result.phone });
-    } else {
-      setError(result.error);
-    }
+  function openPreview(phone: string): void {
+    form.disableDiscardGuard();
+    navigation.navigate('SendLocationPreview', { phone });
   }
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={t('location.send.typeNumber')}
-      barAction={
-        <BigButton label={t('location.send.next')} variant="primary" onPress={openPreview} />
-      }
+      submitButton={{ label: t('location.send.next') }}
     >
       <PhoneField
-        value={input}
-        error={error}
+        value={form.draft.phone}
+        error={form.errors.phone}
         autoFocus
-        onChangeText={changeInput}
-        onSubmitEditing={openPreview}
+        onChangeText={phone => form.updateDraft({ phone })}
+        onSubmitEditing={form.submitDraft}
       />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -3,19 +3,21 @@ import { BigButton } from '../../components/BigButton';
 import { ContactPicker } from '../../components/ContactPicker';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useCommit } from '../../hooks/useSave';
 import { useStoredData } from '../../hooks/useStoredData';
 import type { ContactWithPhone } from '../../services/people';
 import { saveTrustedRequester } from '../../services/sharing/sharingUpdates';
 import type { TrustedRequester } from '../../storage/records/sharing';
 import { createId } from '../../utils/ids';
-import { useCommitAndClose } from './useCommitAndClose';
 import { useNewRecipient } from './useNewRecipient';
 import { useSharingAccess } from './useSharingAccess';
 import { useTextableContacts } from './useTextableContacts';
 
 export function TrustedRequesterPickerScreen() {
   const { t } = useTranslation();
-  const commitAndClose = useCommitAndClose(false);
+  const commit = useCommit();
+  const closeScreen = useCloseScreen();
   const { prepareFeature } = useSharingAccess();
   const requesters = useStoredData(data => data.trustedRequesters);
   const candidates = useTextableContacts().filter(contact => findRequester(contact) === undefined);
@@ -29,7 +31,9 @@ export function TrustedRequesterPickerScreen() {
     const { id: contactId, name, phone } = contact;
     const id = findRequester(contact)?.id ?? createId();
     const enabled = await prepareFeature('request');
-    await commitAndClose(saveTrustedRequester({ id, contactId, name, phone, enabled }));
+    if (await commit(saveTrustedRequester({ id, contactId, name, phone, enabled }))) {
+      closeScreen();
+    }
   }
 
   return (

@@ -9,7 +9,7 @@ const MINUS_SIGN = '\u2212';
 
 interface BloodTypeFieldProps {
   value: MedicalRecord['bloodType'];
-  onChange: MedicalFormState['updateFields'];
+  onChange: MedicalFormState['updateDraft'];
 }
 
 export const BloodTypeField = memo(function BloodTypeFieldView({

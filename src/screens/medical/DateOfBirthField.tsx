@@ -7,7 +7,7 @@ import { TextField } from '../../components/TextField';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useServices } from '../../hooks/useServices';
 import { parseDateOfBirth, type DateOfBirthInput } from '../../services/medical/dateOfBirth';
-import type { DraftErrors } from '../../services/medical/draftValidation';
+import type { MedicalErrors } from '../../services/medical/draftValidation';
 import { useDateAndAgeFormatter } from './useDateAndAgeFormatter';
 import type { MedicalFormState } from './useMedicalForm';
 import { useToday } from './useToday';
@@ -17,8 +17,8 @@ const EXAMPLE_DATE = '1945-06-15';
 
 interface DateOfBirthFieldProps {
   input: DateOfBirthInput;
-  error: DraftErrors['dateOfBirth'];
-  onChange: MedicalFormState['updateFields'];
+  error: MedicalErrors['dateOfBirth'];
+  onChange: MedicalFormState['updateDraft'];
 }
 
 /** Shows how the typed text was read, and offers a choice if it has several readings. */

@@ -18,7 +18,7 @@ export function DoctorFields({ form }: { form: MedicalFormState }) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function copyContact({ name, phone }: ContactWithPhone): void {
-    form.updateFields({ doctorName: name, doctorPhone: formatPhoneNumber(phone, region) });
+    form.updateDraft({ doctorName: name, doctorPhone: formatPhoneNumber(phone, region) });
     setIsPickerOpen(false);
   }
 
@@ -44,7 +44,7 @@ export function DoctorFields({ form }: { form: MedicalFormState }) {
         label={t('medical.editor.doctorPhone')}
         value={form.draft.doctorPhone}
         error={form.errors.doctorPhone}
-        onChangeText={doctorPhone => form.updateFields({ doctorPhone })}
+        onChangeText={doctorPhone => form.updateDraft({ doctorPhone })}
       />
     </>
   );

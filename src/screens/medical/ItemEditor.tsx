@@ -9,7 +9,7 @@ import { TextField } from '../../components/TextField';
 import { RADII, SPACING } from '../../constants/theme';
 import { useDialogs } from '../../hooks/useDialogs';
 import { createStyleHook } from '../../hooks/useTheme';
-import { getItemFieldKey, type DraftErrors } from '../../services/medical/draftValidation';
+import { getItemFieldKey, type TextErrors } from '../../services/medical/draftValidation';
 import {
   hasItemText,
   type DraftItem,
@@ -27,7 +27,7 @@ interface ItemEditorProps {
   item: DraftItem;
   /** The one-based position, which makes each label unique. */
   number: number;
-  errors: DraftErrors['text'];
+  errors: TextErrors | undefined;
   onChange: MedicalFormState['replaceItem'];
   onRemove: MedicalFormState['removeItem'];
 }
@@ -55,7 +55,7 @@ export const ItemEditor = memo(function ItemEditorView({
   function getFieldProps(fieldName: ItemFieldName) {
     return {
       value: item[fieldName],
-      error: formatTextError(t, errors[getItemFieldKey(item.id, fieldName)]),
+      error: formatTextError(t, errors?.[getItemFieldKey(item.id, fieldName)]),
       // Autocorrection would replace a drug's name with a similar word.
       autoCorrect: false,
       onChangeText: (value: string) => onChange(listName, { ...item, [fieldName]: value }),

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { BigButton } from '../../components/BigButton';
-import { ErrorText } from '../../components/ErrorText';
+import { FormError } from '../../components/FormError';
+import { FormScreen } from '../../components/FormScreen';
 import { PhotoField } from '../../components/photo/PhotoField';
-import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { SwitchRow } from '../../components/SwitchRow';
 import { MAX_MEDICAL_NOTES_LENGTH } from '../../constants/limits';
@@ -26,21 +25,15 @@ export function MedicalEditorScreen() {
 function MedicalForm() {
   const { t } = useTranslation();
   const form = useMedicalForm();
-  const { draft, errors, updateFields } = form;
+  const { draft, errors, updateDraft } = form;
+  const hasErrors = Object.keys(errors).length > 0;
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={t('medical.editor.title')}
       subtitle={t('medical.editor.subtitle')}
-      actions={form.hasErrors && <ErrorText>{t('medical.editor.notSaved')}</ErrorText>}
-      barAction={
-        <BigButton
-          label={t('common.save')}
-          icon="check"
-          variant="primary"
-          onPress={form.saveDraft}
-        />
-      }
+      actions={hasErrors && <FormError>{t('medical.editor.notSaved')}</FormError>}
     >
       <MedicalTextField
         form={form}
@@ -51,9 +44,9 @@ function MedicalForm() {
       <DateOfBirthField
         input={draft.dateOfBirth}
         error={errors.dateOfBirth}
-        onChange={updateFields}
+        onChange={updateDraft}
       />
-      <BloodTypeField value={draft.bloodType} onChange={updateFields} />
+      <BloodTypeField value={draft.bloodType} onChange={updateDraft} />
 
       <ListEditor form={form} listName="allergies" />
       {!draft.allergies.some(hasItemText) && (
@@ -61,7 +54,7 @@ function MedicalForm() {
           title={t('medical.noKnownAllergies')}
           detail={t('medical.editor.noKnownAllergiesHint')}
           isOn={draft.hasNoKnownAllergies}
-          onChange={hasNoKnownAllergies => updateFields({ hasNoKnownAllergies })}
+          onChange={hasNoKnownAllergies => updateDraft({ hasNoKnownAllergies })}
         />
       )}
       <ListEditor form={form} listName="conditions" />
@@ -107,8 +100,8 @@ function MedicalForm() {
       <PhotoField
         photoUri={draft.photoUri}
         hint={t('medical.editor.photoHint')}
-        onChange={photoUri => updateFields({ photoUri })}
+        onChange={photoUri => updateDraft({ photoUri })}
       />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -18,16 +18,16 @@ interface MedicalTextFieldProps extends Pick<
 
 export function MedicalTextField({ form, fieldName, ...fieldProps }: MedicalTextFieldProps) {
   const { t } = useTranslation();
-  const { draft, errors, updateFields } = form;
+  const { draft, errors, updateDraft } = form;
   const updateText = useCallback(
-    (text: string) => updateFields({ [fieldName]: text }),
-    [updateFields, fieldName],
+    (text: string) => updateDraft({ [fieldName]: text }),
+    [updateDraft, fieldName],
   );
   return (
     <MemoizedTextField
       {...fieldProps}
       value={draft[fieldName]}
-      error={formatTextError(t, errors.text[fieldName])}
+      error={formatTextError(t, errors.text?.[fieldName])}
       autoCorrect={false}
       onChangeText={updateText}
     />

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDialogs } from '../../hooks/useDialogs';
+import { useAppDialogs } from '../../hooks/useDialogs';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { KeypadScreen } from './KeypadScreen';
@@ -11,7 +11,7 @@ export function PinEditorScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { pin: pinService } = useServices();
-  const { showMessage } = useDialogs();
+  const { showMessage } = useAppDialogs();
   const save = useSave();
   const [firstEntry, setFirstEntry] = useState<string | null>(null);
   const [hasMismatch, setHasMismatch] = useState(false);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BigButton } from '../../components/BigButton';
 import { NavigationRow } from '../../components/NavigationRow';
 import { Screen } from '../../components/Screen';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useCommit } from '../../hooks/useSave';
 import { useStoredData } from '../../hooks/useStoredData';
 import { acknowledgeDamagedRecords, listDamagedAreas } from '../../services/safety/damagedRecords';
@@ -19,12 +20,13 @@ const AREA_EDITORS = {
 export function DamagedRecordsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const commit = useCommit();
   const areas = listDamagedAreas(useStoredData(data => data.quarantine));
 
   async function acknowledgeRecords(): Promise<void> {
-    if ((await commit(acknowledgeDamagedRecords)) && navigation.isFocused()) {
-      navigation.goBack();
+    if (await commit(acknowledgeDamagedRecords)) {
+      closeScreen();
     }
   }
 

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { Screen } from '../../components/Screen';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDeviceStatus } from '../../hooks/useDeviceStatus';
 import { useCommit } from '../../hooks/useSave';
 import { useStoredData } from '../../hooks/useStoredData';
@@ -10,14 +10,14 @@ import { formatSimLabel } from './simLabel';
 
 export function SimChoiceScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const commit = useCommit();
   const simCards = useDeviceStatus(status => status.simCards);
   const selectedId = useStoredData(data => data.settings.simSubscriptionId);
 
   async function selectSim(simSubscriptionId: number | null): Promise<void> {
-    if ((await commit(updateSettings({ simSubscriptionId }))) && navigation.isFocused()) {
-      navigation.goBack();
+    if (await commit(updateSettings({ simSubscriptionId }))) {
+      closeScreen();
     }
   }
 

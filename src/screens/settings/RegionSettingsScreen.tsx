@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,6 +8,7 @@ import { joinRowLabel, RowText } from '../../components/RowText';
 import { SearchScreen } from '../../components/SearchScreen';
 import { SPACING } from '../../constants/theme';
 import { TARGET_SIZES } from '../../constants/touch';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDeviceStatus } from '../../hooks/useDeviceStatus';
 import { listRegions, REGION_CODES } from '../../utils/regions';
 import { useRegionNames } from './useRegionNames';
@@ -34,7 +34,7 @@ function getSearchText({ code, title, detail }: RegionChoice): string {
 
 export function RegionSettingsScreen() {
   const { t, i18n } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const [regionOverride, saveRegionOverride] = useSetting('regionOverride');
   const deviceRegion = useDeviceStatus(status => status.region);
   const names = useRegionNames(REGION_CODES);
@@ -65,7 +65,7 @@ export function RegionSettingsScreen() {
       const isChecked = code === regionOverride;
       async function selectRegion(): Promise<void> {
         if (await saveRegionOverride(code)) {
-          navigation.goBack();
+          closeScreen();
         }
       }
       return (
@@ -84,7 +84,7 @@ export function RegionSettingsScreen() {
         </PressableRow>
       );
     },
-    [regionOverride, saveRegionOverride, navigation],
+    [regionOverride, saveRegionOverride, closeScreen],
   );
 
   return (

@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BigButton } from '../../components/BigButton';
 import { EmptyState } from '../../components/EmptyState';
 import { ProgressRow } from '../../components/ProgressRow';
 import { Screen } from '../../components/Screen';
-import { useDialogs } from '../../hooks/useDialogs';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useAppDialogs, useDialogs } from '../../hooks/useDialogs';
 import { useServices } from '../../hooks/useServices';
 import type { Backup } from '../../services/backup/backupFormat';
 import { openBackup, restoreBackup } from '../../services/backup/restoreBackup';
@@ -66,9 +66,9 @@ function ChooseFileStep({ onOpen }: { onOpen(backup: Backup): void }) {
 
 function ConfirmStep({ backup, onBack }: { backup: Backup; onBack(): void }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const services = useServices();
-  const { requestConfirmation, showMessage } = useDialogs();
+  const { requestConfirmation, showMessage } = useAppDialogs();
   const [isRestoring, setIsRestoring] = useState(false);
 
   function confirmReplacement(): Promise<boolean> {
@@ -94,9 +94,7 @@ function ConfirmStep({ backup, onBack }: { backup: Backup; onBack(): void }) {
         message: t('common.saveFailedMessage'),
       });
     }
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen();
     // `t` is bound to the language from before the restore.
     const { i18n } = services;
     await showMessage({

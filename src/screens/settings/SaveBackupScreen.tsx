@@ -5,14 +5,14 @@ import { ProgressRow } from '../../components/ProgressRow';
 import { Screen } from '../../components/Screen';
 import { StatusRow } from '../../components/StatusRow';
 import { MAX_BACKUP_MEGABYTES } from '../../constants/backup';
-import { useDialogs } from '../../hooks/useDialogs';
+import { useAppDialogs } from '../../hooks/useDialogs';
 import { useServices } from '../../hooks/useServices';
 import { saveBackup } from '../../services/backup/saveBackup';
 
 export function SaveBackupScreen() {
   const { t } = useTranslation();
   const services = useServices();
-  const { showMessage } = useDialogs();
+  const { showMessage } = useAppDialogs();
   const [isSaving, setIsSaving] = useState(false);
 
   async function saveFile(): Promise<void> {

@@ -1,73 +1,64 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BigButton } from '../../components/BigButton';
 import { ContactPicker } from '../../components/ContactPicker';
-import { Screen } from '../../components/Screen';
+import { FormScreen } from '../../components/FormScreen';
 import { TextField } from '../../components/TextField';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useForm } from '../../hooks/useForm';
 import { useRegion } from '../../hooks/useRegion';
-import { useCommit } from '../../hooks/useSave';
 import { useStoredData } from '../../hooks/useStoredData';
 import { isCallableContact, sortContacts } from '../../services/people';
 import { addSosRecipient } from '../../services/sos/sosRecipients';
 import { normalizePhoneNumber } from '../../utils/phoneNumber';
+import type { ValidationResult } from '../../utils/validation';
 
 export function SosRecipientPickerScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const commit = useCommit();
   const region = useRegion();
   const contacts = useStoredData(data => data.contacts);
   const recipients = useStoredData(data => data.sosRecipients);
-  const [input, setInput] = useState('');
-  const [error, setError] = useState<string | null>(null);
-  const disableDiscardGuard = useDiscardGuard(input.trim() !== '');
+  const form = useForm({
+    createDraft: () => ({ phone: '' }),
+    validateDraft,
+    onSubmit: addTypedNumber,
+    hasDraftChanged: ({ phone }) => phone.trim() !== '',
+  });
   const addedPhones = recipients.map(({ phone }) => phone);
   const candidates = sortContacts(contacts.filter(isCallableContact)).filter(
     ({ phone }) => !addedPhones.includes(phone),
   );
 
-  async function addRecipient(phone: string, contactId: string | null): Promise<void> {
-    if (await commit(addSosRecipient({ contactId, phone }))) {
-      disableDiscardGuard();
-      navigation.goBack();
-    }
-  }
-
-  async function addTypedNumber(): Promise<void> {
-    const result = normalizePhoneNumber(input, region);
+  function validateDraft(draft: { phone: string }): ValidationResult<string, { phone: string }> {
+    const result = normalizePhoneNumber(draft.phone, region);
     if (!result.isValid) {
-      setError(t(`common.phoneErrors.${result.error}`));
-    } else if (addedPhones.includes(result.phone)) {
-      setError(t('sos.picker.duplicate'));
-    } else {
-      const contact = candidates.find(({ phone }) => phone === result.phone);
-      await addRecipient(result.phone, contact?.id ?? null);
+      return { isValid: false, errors: { phone: t(`common.phoneErrors.${result.error}`) } };
     }
+    return addedPhones.includes(result.phone)
+      ? { isValid: false, errors: { phone: t('sos.picker.duplicate') } }
+      : { isValid: true, values: result.phone };
   }
 
-  function changeInput(value: string): void {
-    setInput(value);
-    setError(null);
+  function addRecipient(phone: string, contactId: string | null): Promise<void> {
+    return form.commitAndClose(addSosRecipient({ contactId, phone }));
+  }
+
+  function addTypedNumber(phone: string): Promise<void> {
+    return addRecipient(phone, candidates.find(contact => contact.phone === phone)?.id ?? null);
   }
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={t('sos.picker.title')}
-      barAction={
-        <BigButton label={t('common.add')} icon="plus" variant="primary" onPress={addTypedNumber} />
-      }
+      submitButton={{ label: t('common.add'), icon: 'plus' }}
     >
       <ContactPicker contacts={candidates} onPick={({ id, phone }) => addRecipient(phone, id)} />
       <TextField
         label={t(candidates.length > 0 ? 'sos.picker.typeNumber' : 'common.phoneNumber')}
         inputMode="tel"
-        value={input}
-        error={error}
-        onChangeText={changeInput}
-        onSubmitEditing={addTypedNumber}
+        value={form.draft.phone}
+        error={form.errors.phone}
+        onChangeText={phone => form.updateDraft({ phone })}
+        onSubmitEditing={form.submitDraft}
       />
-    </Screen>
+    </FormScreen>
   );
 }

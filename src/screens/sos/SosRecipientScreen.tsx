@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BigButton } from '../../components/BigButton';
@@ -7,6 +6,7 @@ import { ErrorText } from '../../components/ErrorText';
 import { Screen } from '../../components/Screen';
 import { StatusRow } from '../../components/StatusRow';
 import { SwitchRow } from '../../components/SwitchRow';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useDisplayName } from '../../hooks/useDisplayName';
 import { useRegion } from '../../hooks/useRegion';
@@ -25,7 +25,7 @@ import type { ScreenProps } from '../navigation/RouteDefinition';
 export function SosRecipientScreen({ route }: ScreenProps<{ recipientId: string }>) {
   const { recipientId } = route.params;
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const commit = useCommit();
   const region = useRegion();
   const getName = useDisplayName();
@@ -57,7 +57,7 @@ export function SosRecipientScreen({ route }: ScreenProps<{ recipientId: string 
       isDestructive: true,
     });
     if (isConfirmed && (await commit(removeSosRecipient(recipientId)))) {
-      navigation.goBack();
+      closeScreen();
     }
   }
 

@@ -1,62 +1,56 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { BigButton } from '../../components/BigButton';
 import { Card } from '../../components/Card';
+import { FormScreen } from '../../components/FormScreen';
 import { Paragraph } from '../../components/Paragraph';
-import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { TextField } from '../../components/TextField';
 import { MAX_SOS_TEMPLATE_LENGTH } from '../../constants/limits';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useCommit } from '../../hooks/useSave';
+import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
 import { useStoredData } from '../../hooks/useStoredData';
 import { buildAlertPreview } from '../../services/sos/messageBodies';
 import { updateSosSettings } from '../../services/sos/sosRecipients';
 import { countSmsParts } from '../../utils/smsParts';
 import { countCharacters, normalizeLine } from '../../utils/text';
+import type { ValidationResult } from '../../utils/validation';
+
+function validateDraft(draft: { text: string }): ValidationResult<string, { text: 'too_long' }> {
+  const template = normalizeLine(draft.text);
+  return countCharacters(template) > MAX_SOS_TEMPLATE_LENGTH
+    ? { isValid: false, errors: { text: 'too_long' } }
+    : { isValid: true, values: template };
+}
 
 export function SosTemplateScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const commit = useCommit();
   const { clock } = useServices().device;
   const savedTemplate = useStoredData(data => data.sosSettings.messageTemplate);
-  const [draft, setDraft] = useState(savedTemplate);
-  const messageTemplate = normalizeLine(draft);
-  const disableDiscardGuard = useDiscardGuard(messageTemplate !== savedTemplate);
+  const form = useForm({
+    createDraft: () => ({ text: savedTemplate }),
+    validateDraft,
+    onSubmit: saveTemplate,
+    hasDraftChanged: ({ text }) => normalizeLine(text) !== savedTemplate,
+  });
+  const template = normalizeLine(form.draft.text);
   const limit = MAX_SOS_TEMPLATE_LENGTH;
-  const length = countCharacters(messageTemplate);
-  const isTooLong = length > limit;
-  const preview = buildAlertPreview(t, clock, messageTemplate);
+  const length = countCharacters(template);
+  const isTooLong = !validateDraft(form.draft).isValid;
+  const preview = buildAlertPreview(t, clock, template);
 
-  async function saveTemplate(): Promise<void> {
-    if (await commit(updateSosSettings({ messageTemplate }))) {
-      disableDiscardGuard();
-      navigation.goBack();
-    }
+  function saveTemplate(messageTemplate: string): Promise<void> {
+    return form.commitAndClose(updateSosSettings({ messageTemplate }));
   }
 
-  const saveButton = (
-    <BigButton
-      label={t('common.save')}
-      icon="check"
-      variant="primary"
-      isDisabled={isTooLong}
-      onPress={saveTemplate}
-    />
-  );
   return (
-    <Screen title={t('sos.template.title')} barAction={saveButton}>
+    <FormScreen form={form} title={t('sos.template.title')} isSubmitDisabled={isTooLong}>
       <TextField
         label={t('sos.template.label')}
         hint={t('sos.template.hint')}
         multiline
-        value={draft}
+        value={form.draft.text}
         error={isTooLong ? t('sos.template.tooLong', { limit }) : null}
-        onChangeText={setDraft}
+        onChangeText={text => form.updateDraft({ text })}
       />
       <Paragraph>{t('sos.template.length', { length, limit })}</Paragraph>
       {!isTooLong && (
@@ -69,6 +63,6 @@ export function SosTemplateScreen() {
           <Paragraph>{t('sos.template.previewNote')}</Paragraph>
         </>
       )}
-    </Screen>
+    </FormScreen>
   );
 }

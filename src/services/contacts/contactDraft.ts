@@ -7,6 +7,7 @@ import {
   type PhoneNumberError,
 } from '../../utils/phoneNumber';
 import { countCharacters, normalizeLine } from '../../utils/text';
+import type { ValidationResult } from '../../utils/validation';
 
 export type ContactFields = Omit<Contact, 'id' | 'createdAt'>;
 
@@ -19,14 +20,13 @@ export interface ContactDraft extends Pick<Contact, 'photoUri' | 'tilePosition'>
   isSosRecipient: boolean | null;
 }
 
-export interface DraftErrors {
+export interface ContactErrors {
   name?: 'empty' | 'too_long';
   phone?: PhoneNumberError;
   email?: EmailError;
 }
 
-export type DraftResult =
-  { isValid: true; fields: ContactFields } | { isValid: false; errors: DraftErrors };
+export type ContactValidation = ValidationResult<ContactFields, ContactErrors>;
 
 /** Uses the display format only if saving it unedited gives the same number. */
 function formatEditablePhone(phone: string, region: string | null): string {
@@ -35,7 +35,7 @@ function formatEditablePhone(phone: string, region: string | null): string {
   return result.isValid && result.phone === phone ? formatted : phone;
 }
 
-export function createDraft(contact: ContactFields, region: string | null): ContactDraft {
+export function createContactDraft(contact: ContactFields, region: string | null): ContactDraft {
   return {
     name: contact.name,
     phone: contact.phone === null ? '' : formatEditablePhone(contact.phone, region),
@@ -46,11 +46,14 @@ export function createDraft(contact: ContactFields, region: string | null): Cont
   };
 }
 
-export function validateDraft(draft: ContactDraft, region: string | null): DraftResult {
+export function validateContactDraft(
+  draft: ContactDraft,
+  region: string | null,
+): ContactValidation {
   const { photoUri, tilePosition } = draft;
   const name = normalizeLine(draft.name);
   const fields: ContactFields = { name, phone: null, email: null, photoUri, tilePosition };
-  const errors: DraftErrors = {};
+  const errors: ContactErrors = {};
 
   if (name === '') {
     errors.name = 'empty';
@@ -76,5 +79,7 @@ export function validateDraft(draft: ContactDraft, region: string | null): Draft
     }
   }
 
-  return Object.keys(errors).length === 0 ? { isValid: true, fields } : { isValid: false, errors };
+  return Object.keys(errors).length === 0
+    ? { isValid: true, values: fields }
+    : { isValid: false, errors };
 }

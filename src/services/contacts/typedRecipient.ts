@@ -1,13 +1,16 @@
 import type { StoredData } from '../../storage/tables';
 import { isShortNumber, normalizeTextableNumber } from '../../utils/phoneNumber';
-import { validateDraft, type ContactDraft, type DraftResult } from './contactDraft';
+import { validateContactDraft, type ContactDraft, type ContactValidation } from './contactDraft';
 
 export type TypedRecipient = Pick<ContactDraft, 'name' | 'phone'>;
 
 /** Applies the rules for a contact, and also requires a number that can receive an SMS. */
-export function validateTypedRecipient(input: TypedRecipient, region: string | null): DraftResult {
+export function validateTypedRecipient(
+  input: TypedRecipient,
+  region: string | null,
+): ContactValidation {
   const draft = { ...input, email: '', photoUri: null, tilePosition: null, isSosRecipient: null };
-  const result = validateDraft(draft, region);
+  const result = validateContactDraft(draft, region);
   const phoneResult = normalizeTextableNumber(input.phone, region);
   if (phoneResult.isValid) {
     return result;

@@ -1,13 +1,13 @@
 import { MAX_MEDICAL_NOTES_LENGTH } from '../../constants/limits';
 import { MAX_MEDICAL_LINE_LENGTH } from '../../constants/medical';
 import type { MedicalRecord, Medication } from '../../storage/records/medical';
-import type { DataUpdate } from '../../storage/store';
 import {
   normalizePhoneNumber,
   type PhoneNumberError,
   type PhoneNumberResult,
 } from '../../utils/phoneNumber';
 import { countCharacters, normalizeLine } from '../../utils/text';
+import type { ValidationResult } from '../../utils/validation';
 import { parseDateOfBirth, type DateOfBirthResult } from './dateOfBirth';
 import { hasItemText, type DraftItem, type ItemFieldName, type MedicalDraft } from './medicalDraft';
 
@@ -20,20 +20,19 @@ export type TextFieldName = LineFieldName | MultilineFieldName;
 export type TextError =
   { code: 'missing_name' } | { code: 'too_long'; maxLength: number; excessCount: number };
 
-export interface DraftErrors {
-  /** Keyed by `TextFieldName`, or by `getItemFieldKey`. */
-  text: Record<string, TextError>;
+/** Keyed by `TextFieldName`, or by `getItemFieldKey`. */
+export type TextErrors = Record<string, TextError>;
+
+export interface MedicalErrors {
+  text: TextErrors;
   dateOfBirth?: Exclude<DateOfBirthResult['status'], 'valid'>;
   doctorPhone?: PhoneNumberError;
 }
 
-interface MedicalValues {
+export interface MedicalValues {
   record: Omit<MedicalRecord, 'updatedAt'>;
   medications: Medication[];
 }
-
-export type DraftResult =
-  { isValid: true; values: MedicalValues } | { isValid: false; errors: DraftErrors };
 
 export function getItemFieldKey(itemId: string, fieldName: ItemFieldName): string {
   return `${itemId}.${fieldName}`;
@@ -49,8 +48,8 @@ function parseOptionalPhone(input: string, region: string | null): PhoneNumberRe
 export function validateMedicalDraft(
   draft: MedicalDraft,
   { today, region }: { today: string; region: string | null },
-): DraftResult {
-  const textErrors: DraftErrors['text'] = {};
+): ValidationResult<MedicalValues, MedicalErrors> {
+  const textErrors: TextErrors = {};
 
   function checkLength(key: string, text: string, maxLength: number): string {
     const excessCount = countCharacters(text) - maxLength;
@@ -102,7 +101,7 @@ export function validateMedicalDraft(
     homeAddress: parseMultiline('homeAddress'),
     advanceDirective: parseMultiline('advanceDirective'),
   };
-  const errors: DraftErrors = {
+  const errors: MedicalErrors = {
     text: textErrors,
     dateOfBirth: dateOfBirth.status === 'valid' ? undefined : dateOfBirth.status,
     doctorPhone: doctorPhone.isValid ? undefined : doctorPhone.error,
@@ -110,11 +109,4 @@ export function validateMedicalDraft(
   return errors.dateOfBirth || errors.doctorPhone || Object.keys(textErrors).length > 0
     ? { isValid: false, errors }
     : { isValid: true, values: { record, medications } };
-}
-
-export function saveMedicalRecord(values: MedicalValues, updatedAt: number): DataUpdate {
-  return () => ({
-    medicalRecord: { ...values.record, updatedAt },
-    medications: values.medications,
-  });
 }

@@ -5,6 +5,7 @@ import {
 import type { AutoShare, LowBatteryAlert } from '../../storage/records/sharing';
 import type { StoredData } from '../../storage/tables';
 import { createId } from '../../utils/ids';
+import type { ValidationResult } from '../../utils/validation';
 import { findTextableContacts } from './sharingConfig';
 
 export type ScheduleDraft = Omit<AutoShare, 'lastSentAt'>;
@@ -32,4 +33,20 @@ export function createScheduleDraft(data: StoredData, scheduleId?: string): Sche
 export function createLowBatteryDraft(data: StoredData): LowBatteryAlert {
   const { enabled, contactIds } = data.lowBatteryAlert;
   return { enabled, contactIds: retainTextableIds(data, contactIds) };
+}
+
+type RecipientValidation<Draft> = ValidationResult<Draft, { contactIds: 'empty' }>;
+
+export function validateScheduleDraft(draft: ScheduleDraft): RecipientValidation<ScheduleDraft> {
+  return draft.contactIds.length === 0
+    ? { isValid: false, errors: { contactIds: 'empty' } }
+    : { isValid: true, values: draft };
+}
+
+export function validateLowBatteryDraft(
+  draft: LowBatteryAlert,
+): RecipientValidation<LowBatteryAlert> {
+  return draft.enabled && draft.contactIds.length === 0
+    ? { isValid: false, errors: { contactIds: 'empty' } }
+    : { isValid: true, values: draft };
 }

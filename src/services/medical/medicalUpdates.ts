@@ -1,0 +1,9 @@
+import type { DataUpdate } from '../../storage/store';
+import type { MedicalValues } from './draftValidation';
+
+export function saveMedicalRecord(values: MedicalValues, updatedAt: number): DataUpdate {
+  return () => ({
+    medicalRecord: { ...values.record, updatedAt },
+    medications: values.medications,
+  });
+}

@@ -1,0 +1,2 @@
+export type ValidationResult<Values, Errors> =
+  { isValid: true; values: Values } | { isValid: false; errors: Errors };
