@@ -63,7 +63,7 @@ const useStyles = createStyleHook(({ colors, sizeScale }) => ({
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
   choice: {
     flexGrow: 1,
-    minWidth: '45%',
+    minWidth: '48%',
     maxWidth: '100%',
     minHeight: TARGET_SIZES.minimum * sizeScale,
     flexDirection: 'row',

@@ -10,7 +10,7 @@ import { ScrollToViewContext } from './ScrollArea';
 import { TextBox, type TextBoxProps } from './TextBox';
 
 /** With fewer lines of text than this above the keyboard, the label scrolls out of view. */
-const MIN_LINE_COUNT_FOR_LABEL = 12;
+const MIN_LINE_COUNTS_FOR_LABEL = { singleLine: 12, multiline: 18 };
 
 export interface TextFieldProps extends Omit<TextBoxProps, 'hasError' | 'onFocus' | 'onBlur'> {
   hint?: string;
@@ -29,8 +29,9 @@ export function TextField({ hint, error, ...textBoxProps }: TextFieldProps) {
 
   const errorKey = error ? `${failedValidationCount} ${error}` : null;
   const isTyping = isFocused && keyboardHeight > 0;
-  const hasRoomForLabel =
-    viewport.height - keyboardHeight >= MIN_LINE_COUNT_FOR_LABEL * fontSizes.body;
+  const minLineCount =
+    MIN_LINE_COUNTS_FOR_LABEL[textBoxProps.multiline ? 'multiline' : 'singleLine'];
+  const hasRoomForLabel = viewport.height - keyboardHeight >= minLineCount * fontSizes.body;
   useEffect(() => {
     const view = hasRoomForLabel ? fieldRef.current : inputRef.current;
     if (view !== null && (isTyping || errorKey !== null)) {
