@@ -44,5 +44,7 @@ export const REPLY_WINDOW_MS = HOUR_MS;
 export const HEARTBEAT_INTERVAL_MS = 10 * SECOND_MS;
 export const WATCHDOG_DELAY_MS = 15 * SECOND_MS;
 
+export const FINAL_WRITE_TIMEOUT_MS = 5 * SECOND_MS;
+
 /** Each category is capped separately, so that tests and cancelled holds evict no real event. */
 export const SOS_HISTORY_LIMITS = { real: 20, test: 5, cancelled: 5 } as const;

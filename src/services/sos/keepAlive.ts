@@ -1,7 +1,13 @@
-import { HEARTBEAT_INTERVAL_MS, MAX_SOS_DURATION_MS, WATCHDOG_DELAY_MS } from '../../constants/sos';
+import {
+  FINAL_WRITE_TIMEOUT_MS,
+  HEARTBEAT_INTERVAL_MS,
+  MAX_SOS_DURATION_MS,
+  WATCHDOG_DELAY_MS,
+} from '../../constants/sos';
 import { SECOND_MS } from '../../constants/time';
 import type { Unsubscribe } from '../../device/Unsubscribe';
 import type { SosEvent } from '../../storage/records/sosEvent';
+import { withTimeout } from '../../utils/timers';
 import type { ServiceContext } from '../ServiceContext';
 import { toWallClockTime } from './eventAge';
 import { isMessageDue, isRunning, listMessages } from './eventQueries';
@@ -60,7 +66,7 @@ export function createKeepAlive({ device, store }: ServiceContext, onTimer: () =
           finishJob = resolve;
         });
         // The wake lock must last until the final state is written.
-        await store.synchronize();
+        await withTimeout(device.clock, store.synchronize(), FINAL_WRITE_TIMEOUT_MS, false);
       });
     }
   }

@@ -150,3 +150,11 @@ test('a person who is removed during an SOS is neither texted nor called again',
   await phone.advanceTime(HOUR_MS);
   expect(phone.log().filter(({ to }) => to === DAVID.phone)).toMatchObject([{ outcome: 'failed' }]);
 });
+
+test('a write that hangs does not hold the foreground service through back-off', async () => {
+  const phone = await startSos(NO_SIGNAL);
+  await phone.injectFault({ method: 'storage.setMany', effect: 'hang' });
+  phone.getServices().sos.retryMessage({ kind: 'alert', phone: ANNA.phone });
+  await phone.advanceTime(5000);
+  expect(phone.isForegroundServiceRunning()).toBe(false);
+});
