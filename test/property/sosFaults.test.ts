@@ -1,10 +1,14 @@
 import fc from 'fast-check';
+import { HOLD_MS } from '../support/sosHold';
 import { sosScenario } from './sosScenarios';
 import { findViolations } from './sosSimulation';
 
 const RUN_COUNT = Number(process.env.SOS_SIMULATION_RUNS ?? 2000);
 const SEED = Number(process.env.SOS_SIMULATION_SEED ?? 1);
 const TIMEOUT_PER_RUN_MS = 250;
+
+/** More than one SOS with three texts and one call makes. */
+const MAX_DEVICE_CALL_COUNT = 150;
 
 // JS timers stay frozen throughout, as they do behind Android's call screen.
 beforeAll(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'Date'] }));
@@ -20,4 +24,21 @@ test(
     );
   },
   RUN_COUNT * TIMEOUT_PER_RUN_MS,
+);
+
+test.each(['killBefore', 'killAfter'])(
+  'the invariants hold for a %s at each device call',
+  async effect => {
+    for (let callNumber = 1; callNumber <= MAX_DEVICE_CALL_COUNT; callNumber += 1) {
+      const violations = await findViolations({
+        recipients: Array(3).fill({ sendSms: true, call: true }),
+        sosSettings: { mode: 'both', isCallLadderEnabled: false },
+        state: { fix: null, smsResultDelayMs: 1000, callDurationMs: 5000 },
+        faultsBeforeHold: [['injectFault', { effect, callNumber }]],
+        holdMs: HOLD_MS,
+        steps: [],
+      });
+      expect({ callNumber, violations }).toEqual({ callNumber, violations: [] });
+    }
+  },
 );

@@ -1,0 +1,125 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ANNA, DAVID, PRIYA, TOM } from '../../dev/presets/people';
+import { NO_PIN_SETTINGS } from '../../dev/presets/samplePin';
+import { renderApp } from '../support/renderApp';
+import { createRecipients } from '../support/sosHold';
+
+async function tapButtons(phone, ...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) {
+    await phone.tap(screen.getByRole('button', { name }));
+  }
+}
+
+async function openSettings(buttonName?: string | RegExp, data = {}) {
+  const phone = await renderApp({ data: { settings: NO_PIN_SETTINGS, ...data } });
+  await tapButtons(phone, 'Settings', /^SOS,/, ...(buttonName ? [buttonName] : []));
+  return phone;
+}
+
+async function addTypedNumber(input: string) {
+  const phone = await openSettings('Add a person');
+  fireEvent.changeText(screen.getByLabelText('Or type a phone number'), input);
+  await tapButtons(phone, 'Add');
+  return phone;
+}
+
+async function typeTemplate(text: string) {
+  const phone = await openSettings(/^SOS message/);
+  fireEvent.changeText(screen.getByLabelText('Your own words'), text);
+  return phone;
+}
+
+test('a face adds that person last, to be texted and called', async () => {
+  const phone = await openSettings('Add a person');
+  await tapButtons(phone, 'Tom');
+  expect(phone.getStoredData().sosRecipients[3]).toMatchObject({
+    contactId: TOM.id,
+    phone: TOM.phone,
+    order: 3,
+    sendSms: true,
+    call: true,
+  });
+});
+
+test.each([
+  ['(202) 555-0143', { phone: '+12025550143', contactId: null }],
+  ['202 555 0105', { phone: TOM.phone, contactId: TOM.id }],
+  ['911', { phone: '911', sendSms: false, call: true }],
+])('the typed number %p is stored as %j', async (input, expected) => {
+  expect((await addTypedNumber(input)).getStoredData().sosRecipients[3]).toMatchObject(expected);
+});
+
+test.each([
+  ['555', /too short/],
+  ['202-555-0101', 'SOS already alerts this number.'],
+])('the typed number %p is refused and kept', async (input, expectedMessage) => {
+  await addTypedNumber(input);
+  expect(screen.getByText(expectedMessage)).toBeVisible();
+  expect(screen.getByDisplayValue(input)).toBeVisible();
+});
+
+test('a full list offers no sixth person, and says why', async () => {
+  await openSettings(undefined, { sosRecipients: createRecipients() });
+  expect(screen.queryByRole('button', { name: 'Add a person' })).toBeNull();
+  expect(screen.getByText(/SOS can alert 5 people/)).toBeVisible();
+});
+
+test('a person can be moved to the front', async () => {
+  const phone = await openSettings(/Priya/);
+  await phone.tap(screen.getByRole('radio', { name: 'Number 1' }));
+  expect(phone.getStoredData().sosRecipients).toMatchObject(
+    [PRIYA, ANNA, DAVID].map(({ id }, order) => ({ contactId: id, order })),
+  );
+});
+
+test("a person's last channel cannot be turned off", async () => {
+  const phone = await openSettings(/Priya/);
+  await phone.tap(screen.getByRole('switch', { name: 'Send a text' }));
+  expect(screen.getByText(/needs one way to alert/)).toBeVisible();
+  expect(phone.getStoredData().sosRecipients[2].sendSms).toBe(true);
+});
+
+test('a person is removed after a confirmation', async () => {
+  const phone = await openSettings(/David/);
+  await tapButtons(phone, 'Remove from SOS', 'Remove');
+  expect(screen.getByRole('button', { name: '2. Priya, Text only' })).toBeVisible();
+});
+
+test('a mode that reaches nobody gets a warning', async () => {
+  const phone = await openSettings(undefined, { sosRecipients: createRecipients(['911']) });
+  await phone.tap(screen.getByRole('radio', { name: 'Text only' }));
+  expect(screen.getByText('SOS would reach no one')).toBeVisible();
+});
+
+test("a new hold time shows on Home's button", async () => {
+  const phone = await openSettings();
+  await phone.tap(screen.getByRole('radio', { name: '5 seconds' }));
+  await phone.pressHome();
+  expect(screen.getByRole('button', { name: 'SOS, Hold 5 seconds' })).toBeVisible();
+});
+
+test('the preview and the part count follow the template', async () => {
+  await typeTemplate('x'.repeat(120));
+  expect(screen.getByText(/^HELP needed\. x{120} Location: https/)).toBeVisible();
+  expect(screen.getByText(/as 4 joined texts/)).toBeVisible();
+});
+
+test('the template is saved as one line', async () => {
+  const phone = await typeTemplate('  Key under\nthe pot. ');
+  await tapButtons(phone, 'Save');
+  expect(phone.getStoredData().sosSettings.messageTemplate).toBe('Key under the pot.');
+});
+
+test('a template of 121 characters is refused', async () => {
+  await typeTemplate('x'.repeat(121));
+  expect(screen.getByText(/Shorten it to 120/)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+test('the history shows what a past SOS sent', async () => {
+  const phone = await openSettings(/^SOS history/, { sosSettings: { mode: 'sms' } });
+  await act(async () => phone.getServices().sos.startTest());
+  await phone.advanceTime(1000);
+  await tapButtons(phone, 'Back', 'Test: January 7, 2027, 14:25, SOS sent');
+  expect(screen.getAllByText('Sent, with location')).toHaveLength(3);
+});
