@@ -83,3 +83,7 @@ dd {
     padding-top: 0;
   }
 }
+
+[role='heading']:focus {
+  outline: none;
+}

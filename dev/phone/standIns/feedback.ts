@@ -10,7 +10,12 @@ export function createFeedback({ runtime, appendHistory }: PhoneSystem): Feedbac
     },
     stopSpeaking: () => runtime.setState({ currentSpeech: null }),
     announceForAccessibility: text => appendHistory('announcements', text),
-    // A browser's screen reader follows the input focus.
-    setAccessibilityFocus: view => view.focus(),
+    setAccessibilityFocus(view) {
+      // A browser's screen reader follows the input focus, which a heading takes only with this.
+      if ('tabIndex' in view && view.tabIndex !== 0) {
+        view.tabIndex = -1;
+      }
+      view.focus();
+    },
   };
 }
