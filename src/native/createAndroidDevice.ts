@@ -39,7 +39,7 @@ export function createAndroidDevice(): AndroidDevice {
     composer: createComposer(),
     dialer: createDialer(),
     documents: createDocuments(),
-    feedback: createFeedback(),
+    feedback: createFeedback(clock),
     keyDerivation: createKeyDerivation(),
     launcher: createLauncherRole(clock),
     location: createLocationSource(clock),
