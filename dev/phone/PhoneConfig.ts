@@ -136,6 +136,8 @@ export const DEFAULT_CONFIG: PhoneConfig = {
   permissions: createPermissionFlags(false),
   blockedPermissions: [],
   isSmsRestricted: false,
+  isPermissionAutoResetOn: true,
+  isMedicalIdChannelBlocked: false,
 
   isDefaultHome: false,
   apps: [],

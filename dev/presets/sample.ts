@@ -87,6 +87,7 @@ export function createSamplePreset(): Preset {
       permissions: createPermissionFlags(true),
       isDefaultHome: true,
       isBatteryExempt: true,
+      isPermissionAutoResetOn: false,
       pinnedShortcutLabel: 'Back to Porchlight',
       photos: Object.fromEntries(
         HOME_PEOPLE.map(person => [getPhotoFileName(person), person.portraitUri]),

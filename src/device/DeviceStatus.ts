@@ -25,6 +25,9 @@ export interface DeviceStatus {
 
   /** `notifications` is also `false` when the sharing notice's channel is blocked. */
   permissions: Record<PermissionName, boolean>;
+  /** Android revokes the permissions after months without use. Always `false` below API 30. */
+  isPermissionAutoResetOn: boolean;
+  isMedicalIdChannelBlocked: boolean;
   isLocationEnabled: boolean;
   isLocationPrecise: boolean;
   isDefaultHome: boolean;

@@ -10,6 +10,8 @@ const FALLBACK_STATUS = {
   locale: 'en',
   is24HourClock: true,
   fontScale: 1,
+  isPermissionAutoResetOn: false,
+  isMedicalIdChannelBlocked: false,
   isLocationEnabled: true,
   isLocationPrecise: true,
   isDefaultHome: false,

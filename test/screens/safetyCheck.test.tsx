@@ -91,12 +91,16 @@ test('a refusal ends the requests for suspended sharing and keeps the finding', 
   expect(getFixButton('sharingSuspended')).toBeOnTheScreen();
 });
 
-test('Fix clears backgroundRestricted through its guide', async () => {
-  const phone = await renderSafetyCheck(FINDING_SETUPS.backgroundRestricted);
+test.each([
+  ['backgroundRestricted', { isBackgroundRestricted: false, isBatteryExempt: true }],
+  ['medicalIdChannelBlocked', { isMedicalIdChannelBlocked: false }],
+  ['permissionAutoReset', { isPermissionAutoResetOn: false }],
+])('Fix clears %s through its guide', async (findingName, patch) => {
+  const phone = await renderSafetyCheck(FINDING_SETUPS[findingName]);
 
-  await phone.tap(getFixButton('backgroundRestricted'));
+  await phone.tap(getFixButton(findingName));
   await phone.tap(getButton('Open settings'));
-  await phone.set({ isBackgroundRestricted: false, isBatteryExempt: true });
+  await phone.set(patch);
   await phone.pressBack();
 
   expectNoProblems();

@@ -120,6 +120,14 @@ test('blocked notifications are reported for the lock-screen Medical ID', async 
   expect(findings).toMatchObject([{ name: 'notificationsBlocked', impact: 'medicalIdHidden' }]);
 });
 
+test('a blocked Medical ID channel is no finding while the lock screen option is off', async () => {
+  expect(await loadFindingNames({ state: { isMedicalIdChannelBlocked: true } })).toEqual([]);
+});
+
+test('permission auto-reset is no finding for the default home', async () => {
+  expect(await loadFindingNames({ state: { isPermissionAutoResetOn: true } })).toEqual([]);
+});
+
 test.each(['Xiaomi', 'HUAWEI', 'HONOR', 'OnePlus', 'realme', 'vivo'])(
   'the manufacturer %s gets battery advice',
   async manufacturer => {

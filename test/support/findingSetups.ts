@@ -59,6 +59,14 @@ export const FINDING_SETUPS = {
   backgroundLocationDenied: { state: { permissions: { backgroundLocation: false } } },
   incomingSmsDenied: { state: { permissions: { receiveSms: false } } },
   notificationsBlocked: { state: { permissions: { notifications: false } } },
+  medicalIdChannelBlocked: {
+    data: { settings: { showsMedicalIdOnLockScreen: true } },
+    state: { isMedicalIdChannelBlocked: true },
+  },
+  permissionAutoReset: {
+    data: { settings: { expectsDefaultHome: false } },
+    state: { isDefaultHome: false, isPermissionAutoResetOn: true },
+  },
   batterySaver: { state: { isPowerSaveBlockingLocation: true } },
   batteryOptimized: { state: { isBatteryExempt: false } },
   selectedSimMissing: { data: { settings: { simSubscriptionId: 7 } } },

@@ -20,6 +20,8 @@ function readStatus(state: PhoneState): DeviceStatus {
     manufacturer: state.manufacturer,
     appVersion: state.appVersion,
     permissions: { ...permissions, backgroundLocation },
+    isPermissionAutoResetOn: state.isPermissionAutoResetOn && state.apiLevel >= 30,
+    isMedicalIdChannelBlocked: state.isMedicalIdChannelBlocked,
     isLocationEnabled: state.locationOn,
     isLocationPrecise: permissions.location && state.isLocationPrecise,
     isDefaultHome: state.isDefaultHome,

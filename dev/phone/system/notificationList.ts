@@ -21,7 +21,7 @@ export function listNotifications(state: PhoneState, jobs: ForegroundJob[]): Pos
   if (sharingNotice !== null) {
     notifications.push({ channel: 'sharing', ...sharingNotice });
   }
-  if (lockScreenMedicalId !== null) {
+  if (lockScreenMedicalId !== null && !state.isMedicalIdChannelBlocked) {
     notifications.push({ channel: 'medicalId', ...lockScreenMedicalId.notification });
   }
   return permissions.notifications ? notifications : [];

@@ -20,6 +20,8 @@ const LABELS = {
   hasOnScreenKeyboard: 'On-screen keyboard',
   isDefaultHome: 'Porchlight is the default home',
   isSmsRestricted: 'Restricted settings block SMS',
+  isPermissionAutoResetOn: 'Pause app activity if unused',
+  isMedicalIdChannelBlocked: 'Block “Medical ID on the lock screen”',
   isAppScanFailing: 'The app list fails to load',
   isStorageWriteFailing: 'Storage is full',
 } satisfies Partial<Record<keyof PhoneConfig, string>>;

@@ -25,6 +25,7 @@ function AppInfoScreen() {
         <PermissionSwitch key={name} name={name} />
       ))}
       <ConfigSwitch field="isLocationPrecise" />
+      <ConfigSwitch field="isPermissionAutoResetOn" />
       <h3>Battery</h3>
       <ConfigSwitch field="isBatteryExempt" />
       <ConfigSwitch field="isBackgroundRestricted" />
@@ -70,6 +71,7 @@ export function SettingsScreen({ page }: SurfaceOf<'settings'>): ReactElement {
       return (
         <SystemScreen title="App notifications">
           <PermissionSwitch name="notifications" />
+          <ConfigSwitch field="isMedicalIdChannelBlocked" />
         </SystemScreen>
       );
     case 'airplane_mode':

@@ -15,6 +15,8 @@ export type NativeStatus = {
   localeCountry?: string;
   is24HourClock?: boolean;
   fontScale?: number;
+  isPermissionAutoResetOn?: boolean;
+  isMedicalIdChannelBlocked?: boolean;
   isLocationEnabled?: boolean;
   isLocationPrecise?: boolean;
   isDefaultHome?: boolean;

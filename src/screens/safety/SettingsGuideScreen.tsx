@@ -37,7 +37,8 @@ export function SettingsGuideScreen({ route }: ScreenProps<{ guideName: Settings
 
   function translateSteps(stepNames: SettingsGuide['stepNames']): string[] {
     const channel = t('notifications.sharingChannel');
-    return stepNames.map(name => t(`permissions.steps.${name}`, { channel }));
+    const medicalIdChannel = t('notifications.medicalIdChannel');
+    return stepNames.map(name => t(`permissions.steps.${name}`, { channel, medicalIdChannel }));
   }
 
   const actions = (

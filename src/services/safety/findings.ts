@@ -111,6 +111,19 @@ const RULES = {
       ? 'sharingNoticeHidden'
       : data.settings.showsMedicalIdOnLockScreen && 'medicalIdHidden'),
 
+  medicalIdChannelBlocked: ({ data, status }) =>
+    status.permissions.notifications &&
+    status.isMedicalIdChannelBlocked &&
+    data.settings.showsMedicalIdOnLockScreen &&
+    'medicalIdHidden',
+
+  // The default home is used every day, so Android never resets its permissions.
+  permissionAutoReset: ({ status, reachableRecipients, usesSharing }) =>
+    status.isPermissionAutoResetOn &&
+    !status.isDefaultHome &&
+    (reachableRecipients.length > 0 || usesSharing) &&
+    'permissionsAtRisk',
+
   batterySaver: ({ status, usesSharing }) =>
     status.isPowerSaveBlockingLocation && usesSharing && 'sharingScreenOnOnly',
 

@@ -32,6 +32,7 @@ export const IMPACT_SEVERITIES = {
   requestsImpossible: 'warning',
   sharingNoticeHidden: 'warning',
   medicalIdHidden: 'warning',
+  permissionsAtRisk: 'warning',
   fallbackSimUsed: 'warning',
   changesAtRisk: 'warning',
   recordsQuarantined: 'warning',

@@ -10,7 +10,12 @@ const RESTRICTED_SMS_API_LEVEL = 35;
 type StepName = keyof typeof en.permissions.steps;
 
 export type SettingsGuideName =
-  PermissionName | 'preciseLocation' | 'backgroundUsage' | 'batteryManager';
+  | PermissionName
+  | 'preciseLocation'
+  | 'backgroundUsage'
+  | 'batteryManager'
+  | 'medicalIdChannel'
+  | 'permissionAutoReset';
 
 /** Instructions for a change that only the user can make, in the system settings. */
 export interface SettingsGuide {
@@ -79,6 +84,18 @@ export function getSettingsGuide(name: SettingsGuideName, status: DeviceStatus):
       };
     case 'batteryManager':
       return getBatteryManagerGuide(status);
+    case 'medicalIdChannel':
+      return {
+        page: 'notifications',
+        stepNames: ['enableMedicalIdChannel'],
+        isComplete: !status.isMedicalIdChannelBlocked,
+      };
+    case 'permissionAutoReset':
+      return {
+        page: 'app_details',
+        stepNames: ['tapPermissions', 'disableAutoReset'],
+        isComplete: !status.isPermissionAutoResetOn,
+      };
     default:
       return getPermissionGuide(name, status);
   }
