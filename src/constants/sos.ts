@@ -37,8 +37,12 @@ export const LONG_CALL_MS = 2 * MINUTE_MS;
 
 export const MAX_SOS_DURATION_MS = 30 * MINUTE_MS;
 
-/** An SOS that has ended still records replies until it is this old. */
-export const REPLY_WINDOW_MS = HOUR_MS;
+/** An SOS that has ended still records replies, and keeps its pill on Home, until it is this old. */
+export const OPEN_EVENT_MAX_AGE_MS = HOUR_MS;
+
+/** How often, and for how long, an SOS retries to read its recipients from unreadable storage. */
+export const LOAD_RETRY_INTERVAL_MS = 5 * SECOND_MS;
+export const LOAD_RETRY_WINDOW_MS = 5 * MINUTE_MS;
 
 /** Each heartbeat postpones the watchdog alarm, which therefore fires only after a kill. */
 export const HEARTBEAT_INTERVAL_MS = 10 * SECOND_MS;

@@ -25,7 +25,7 @@ export type Services = Awaited<ReturnType<typeof createServices>>;
  */
 export async function createServices(device: Device) {
   const [store, deviceStatus] = await Promise.all([
-    openDataStore(device.storage),
+    openDataStore(device),
     createDeviceStatusMonitor(device),
   ]);
   const localization = createLocalization(device, store, deviceStatus);

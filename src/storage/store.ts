@@ -1,7 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { KeyValueStorage } from '../device/KeyValueStorage';
+import { SECOND_MS } from '../constants/time';
+import type { Device } from '../device/Device';
+import { withTimeout } from '../utils/timers';
 import { deserializeData, serializeData, STORAGE_KEYS } from './serialization';
 import { EMPTY_DATA, TABLE_NAMES, TABLES, type StoredData } from './tables';
+
+/** After this, Home and SOS start without the data, which is published when the read completes. */
+const INITIAL_LOAD_TIMEOUT_MS = 5 * SECOND_MS;
 
 /** Returns the tables to replace. It must be pure, because `commit` can call it twice. */
 export type DataUpdate = (data: StoredData) => Partial<StoredData>;
@@ -47,7 +52,7 @@ function assertValidTables(tables: Partial<StoredData>): void {
   }
 }
 
-export async function openDataStore(storage: KeyValueStorage): Promise<DataStore> {
+export async function openDataStore({ storage, clock }: Device): Promise<DataStore> {
   const state = createStore<StoreState>(() => ({
     data: EMPTY_DATA,
     isLoaded: false,
@@ -140,7 +145,7 @@ export async function openDataStore(storage: KeyValueStorage): Promise<DataStore
     });
   }
 
-  await synchronize();
+  await withTimeout(clock, synchronize(), INITIAL_LOAD_TIMEOUT_MS, false);
   return {
     ...state,
     getData,

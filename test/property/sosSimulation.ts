@@ -78,7 +78,9 @@ function createObservedPhone({ recipients, sosSettings, state }: SosScenario) {
       const { killCount } = facts;
       const result = send(to, body, subscriptionId);
       const cancelTimer = phone.system.scheduler.schedule(SMS_RESULT_TIMEOUT_MS - 1, () => {
-        facts.unconfirmedSends.push(...(killCount === facts.killCount ? [{ to, body }] : []));
+        if (killCount === facts.killCount) {
+          facts.unconfirmedSends.push({ to, body, hadSignal: phone.getState().signal });
+        }
       });
       result.then(cancelTimer, cancelTimer);
       return result;
@@ -153,11 +155,11 @@ function listUntextedPhones({ phone, facts }): string[] {
     (facts.isStartStored || (facts.hasStarted && facts.killCount === 0)) && !facts.isStopped;
   return facts.smsPhones.filter(to => {
     const isAlert = text => text.to === to && getMessageKind(text) === 'alert';
-    // An unconfirmed alert is repeated once, and then left to the Retry button.
+    // An alert that is unconfirmed despite a signal is repeated once, and then left to the Retry button.
     return (
       isOwed &&
       !listSentTexts(phone).some(isAlert) &&
-      facts.unconfirmedSends.filter(isAlert).length < 2
+      facts.unconfirmedSends.filter(send => isAlert(send) && send.hadSignal).length < 2
     );
   });
 }

@@ -145,6 +145,14 @@ describe('unreadable storage', () => {
     expect(phone.getDeviceCallCount('photos.deleteFiles')).toBe(0);
   });
 
+  it('starts the services although the first read hangs', async () => {
+    const phone = createPhone();
+    await phone.injectFault({ method: 'storage.getMany', effect: 'hang' });
+    await phone.openApp();
+    await phone.advanceTime(5000);
+    expect(phone.getServices().store.getState().isLoaded).toBe(false);
+  });
+
   it('loads the data on the next resume', async () => {
     const phone = await startPhone({ state: { isStorageReadFailing: true } });
     await phone.set({ isStorageReadFailing: false });

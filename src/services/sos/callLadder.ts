@@ -75,20 +75,22 @@ export function createCallLadder(
     return transition === null ? event : followCallState(events.update(event, transition));
   }
 
-  function enableCalls(event: SosEvent): SosEvent {
+  /** An SOS that was to send only texts calls instead. */
+  function enableFallbackCalls(event: SosEvent): SosEvent {
     const { ladder, isTest } = event;
+    if (ladder.phase === 'ended' || ladder.dialLimit > 0 || listCalls(event).length > 0) {
+      return event;
+    }
     const dialLimit = getDialLimit(store.getData().sosSettings, ladder.phones.length, isTest);
     return events.update(event, setDialLimit(dialLimit));
   }
 
   function placeDueCall(previousEvent: SosEvent): void {
-    const event = followCallState(previousEvent);
+    const isCallOnly = isSmsDenied(previousEvent, deviceStatus.getState());
+    const event = followCallState(isCallOnly ? enableFallbackCalls(previousEvent) : previousEvent);
     const { phase } = event.ladder;
-    if (phase === 'waiting' && isSmsDenied(event, deviceStatus.getState())) {
-      callNextOrEnd(enableCalls(event));
-    } else if (phase === 'waiting' && !isSendingFirstAlerts(event)) {
-      callNextOrEnd(event);
-    } else if (phase !== 'in_call' && hasPhaseTimedOut(event)) {
+    const isFirstCallDue = phase === 'waiting' && (isCallOnly || !isSendingFirstAlerts(event));
+    if (isFirstCallDue || (phase !== 'in_call' && hasPhaseTimedOut(event))) {
       callNextOrEnd(event);
     }
   }

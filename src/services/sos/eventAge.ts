@@ -30,3 +30,7 @@ export function toWallClockTime(checkpoint: Checkpoint, ageMs: number): number {
 export function toAgeMs(checkpoint: Checkpoint, time: number): number {
   return checkpoint.ageMs + time - checkpoint.time;
 }
+
+export function getCurrentAgeMs({ checkpoint }: SosEvent, clock: Clock): number {
+  return advanceCheckpoint(clock, checkpoint).ageMs;
+}

@@ -1,18 +1,16 @@
 import { CALL_ROUND_COUNT, RETRY_WINDOW_MS } from '../../constants/sos';
 import type { Clock } from '../../device/Clock';
-import type { SosRecipient, SosSettings } from '../../storage/records/sos';
+import type { Device } from '../../device/Device';
+import type { CallState } from '../../device/Dialer';
+import type { SosSettings } from '../../storage/records/sos';
 import type { CallLadderState, SosEvent } from '../../storage/records/sosEvent';
 import type { StoredData } from '../../storage/tables';
 import { createId } from '../../utils/ids';
 import { isShortNumber } from '../../utils/phoneNumber';
-import { createCheckpoint } from './eventAge';
+import { advanceCheckpoint, createCheckpoint } from './eventAge';
+import { findMessage } from './eventQueries';
 import { endLadder } from './ladderUpdates';
-import {
-  addOwedAllClears,
-  createMessage,
-  unscheduleAlerts,
-  unscheduleMessages,
-} from './messageUpdates';
+import { addOwedAllClears, createMessage, unscheduleMessages } from './messageUpdates';
 import { getSosTargets } from './sosRecipients';
 
 const EMPTY_LADDER: CallLadderState = {
@@ -50,7 +48,7 @@ export function getDialLimit(settings: SosSettings, phoneCount: number, isTest: 
 }
 
 /** An SOS that only texts also needs numbers, for the Call button and the permission fallback. */
-function listCallPhones(data: StoredData, isTest: boolean): string[] {
+export function listCallPhones(data: StoredData, isTest: boolean): string[] {
   const { smsRecipients } = getSosTargets(data);
   const mode = smsRecipients.length > 0 ? 'both' : data.sosSettings.mode;
   const { callRecipients } = getSosTargets({ ...data, sosSettings: { ...data.sosSettings, mode } });
@@ -59,18 +57,39 @@ function listCallPhones(data: StoredData, isTest: boolean): string[] {
     .filter(phone => !(isTest && isShortNumber(phone)));
 }
 
-/** Plans the texts and calls of a completed hold. The event's age starts here. */
-export function activateEvent(armedEvent: SosEvent, data: StoredData, clock: Clock): SosEvent {
-  const event = { ...armedEvent, checkpoint: createCheckpoint(clock) };
+/** A call that began before the hold is no answer to it, so the ladder waits and stays whole. */
+function getInitialPhase({ ladder }: SosEvent, callState: CallState): CallLadderState['phase'] {
+  if (ladder.phase !== 'ended') {
+    return ladder.phase;
+  }
+  return callState === 'idle' ? 'waiting' : 'in_call';
+}
+
+/**
+ * Plans the texts and calls of a completed hold. The age of an armed event starts here. An event
+ * that began before the data had loaded keeps its age and its emergency call.
+ */
+export function activateEvent(
+  heldEvent: SosEvent,
+  data: StoredData,
+  { clock, dialer }: Device,
+): SosEvent {
+  const checkpoint =
+    heldEvent.state === 'armed'
+      ? createCheckpoint(clock)
+      : advanceCheckpoint(clock, heldEvent.checkpoint);
+  const event = { ...heldEvent, checkpoint };
   const { smsRecipients, callRecipients } = getSosTargets(data);
+  const alerts = smsRecipients.map(({ phone }) => createMessage(event, { kind: 'alert', phone }));
+  const phase = getInitialPhase(event, dialer.getCallState());
   const phones = listCallPhones(data, event.isTest);
   const dialLimit =
     callRecipients.length > 0 ? getDialLimit(data.sosSettings, phones.length, event.isTest) : 0;
   return {
     ...event,
     state: 'locating',
-    results: smsRecipients.map(({ phone }) => createMessage(event, { kind: 'alert', phone })),
-    ladder: { ...EMPTY_LADDER, phase: 'waiting', phones, dialLimit },
+    results: [...event.results, ...alerts],
+    ladder: { ...event.ladder, phase, phones, dialLimit },
   };
 }
 
@@ -83,23 +102,12 @@ export function stopEvent(event: SosEvent): SosEvent {
   return event.isStopped ? event : addOwedAllClears({ ...endEvent(event), isStopped: true });
 }
 
-/** A number that the helper removed or corrected must get no further position or call. */
-export function dropRemovedRecipients(event: SosEvent, recipients: SosRecipient[]): SosEvent {
-  const keptPhones = recipients.map(({ phone }) => phone);
-  const removedPhones = event.results
-    .map(({ phone }) => phone)
-    .filter(phone => !keptPhones.includes(phone));
-  const phones = event.ladder.phones.filter(phone => keptPhones.includes(phone));
-  const dialLimit = Math.min(event.ladder.dialLimit, phones.length * CALL_ROUND_COUNT);
-  return unscheduleAlerts(removedPhones)({
-    ...event,
-    ladder: { ...event.ladder, phones, dialLimit },
-  });
-}
-
 /** The people to whom a new SOS owes the all-clear of `previous`. */
 export function listUnresolvedPhones(previous: SosEvent): string[] {
-  const isResolved =
-    previous.isTest || previous.isStopped || previous.checkpoint.ageMs >= RETRY_WINDOW_MS;
-  return isResolved ? [] : previous.alertedPhones;
+  if (previous.isTest || previous.checkpoint.ageMs >= RETRY_WINDOW_MS) {
+    return [];
+  }
+  return previous.alertedPhones.filter(
+    phone => findMessage(previous, 'all_clear', phone)?.outcome !== 'sent',
+  );
 }

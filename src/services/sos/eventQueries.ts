@@ -1,6 +1,9 @@
+import { OPEN_EVENT_MAX_AGE_MS } from '../../constants/sos';
+import type { Clock } from '../../device/Clock';
 import type { SosCall, SosEvent, SosSms } from '../../storage/records/sosEvent';
 import type { StoredData } from '../../storage/tables';
 import { isEmergencyNumber } from '../../utils/emergencyNumbers';
+import { getCurrentAgeMs } from './eventAge';
 
 /** `retrying`: the SOS has ended, but a message is still due. */
 export type SosActivity = 'running' | 'retrying' | 'idle';
@@ -56,7 +59,11 @@ export function getNextCallPhone(event: SosEvent): string | undefined {
 }
 
 export function hasRecipients(event: SosEvent): boolean {
-  return listMessages(event).length > 0 || event.ladder.phones.length > 0;
+  return (
+    listMessages(event).length > 0 ||
+    event.ladder.phones.length > 0 ||
+    listCalls(event).some(isDirectCall)
+  );
 }
 
 /** A message stays due while its attempt waits for a position, the rate limit or the radio. */
@@ -86,6 +93,14 @@ export function getSosActivity(event: SosEvent | undefined): SosActivity {
   return listMessages(event).some(({ schedule }) => schedule !== null) ? 'retrying' : 'idle';
 }
 
+/** Whether `event` is active or recent, and "I am safe" has not been confirmed. */
+export function isEventOpen(event: SosEvent, clock: Clock): boolean {
+  return (
+    !event.isStopped &&
+    (getSosActivity(event) !== 'idle' || getCurrentAgeMs(event, clock) < OPEN_EVENT_MAX_AGE_MS)
+  );
+}
+
 /** The messages that the status reports: the all-clears once stopped, otherwise the alerts. */
 export function listReportedMessages(event: SosEvent): SosSms[] {
   return listMessages(event, event.isStopped && !event.isTest ? 'all_clear' : 'alert');
@@ -97,9 +112,12 @@ export function listReportedCalls(event: SosEvent): SosCall[] {
   return [...latestCalls.values()].filter(call => call !== getCurrentCall(event));
 }
 
-export function canRetryMessage({ isStopped }: SosEvent, { kind, outcome }: SosSms): boolean {
+export function canRetryMessage(
+  { isStopped }: SosEvent,
+  { kind, outcome, isWithdrawn }: SosSms,
+): boolean {
   const isUnsuccessful = outcome === 'failed' || outcome === 'unconfirmed';
-  return isUnsuccessful && kind === (isStopped ? 'all_clear' : 'alert');
+  return isUnsuccessful && !isWithdrawn && kind === (isStopped ? 'all_clear' : 'alert');
 }
 
 /** While this is true, a completed hold shows the status instead of starting a new SOS. */

@@ -49,8 +49,8 @@ function enterPhase(
 }
 
 /** The first call belongs to the SOS itself, so it is still placed. */
-export function cancelFollowUpCalls(ladder: CallLadderState): CallLadderState {
-  return { ...ladder, dialLimit: Math.min(ladder.dialLimit, 1) };
+export function cancelFollowUpCalls(event: SosEvent): SosEvent {
+  return setDialLimit(Math.min(event.ladder.dialLimit, 1))(event);
 }
 
 export function setDialLimit(dialLimit: number): EventUpdate {
@@ -110,7 +110,7 @@ function recordOwnCallStart(event: SosEvent): SosEvent {
 }
 
 function recordOtherCallStart(event: SosEvent): SosEvent {
-  return { ...event, ladder: cancelFollowUpCalls(enterPhase(event, 'in_call')) };
+  return cancelFollowUpCalls({ ...event, ladder: enterPhase(event, 'in_call') });
 }
 
 /** Returns the transition that `callState` and the event's age require, if there is one. */
@@ -132,8 +132,8 @@ export function findLadderTransition(event: SosEvent, callState: CallState): Eve
   if (phase !== 'in_call' || (callState === 'ringing' && currentPhone !== null)) {
     return recordOtherCallStart;
   }
-  if (dialLimit > 0 && (isOnEmergencyCall(event) || hasPhaseTimedOut(event))) {
+  if (dialLimit > 0 && isOnEmergencyCall(event)) {
     return setDialLimit(0);
   }
-  return null;
+  return dialLimit > 1 && hasPhaseTimedOut(event) ? cancelFollowUpCalls : null;
 }

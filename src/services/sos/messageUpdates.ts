@@ -36,6 +36,7 @@ export function createMessage(event: SosEvent, key: MessageKey): SosSms {
     unconfirmedCount: 0,
     backoffExponent: 0,
     hasLocation: false,
+    isWithdrawn: false,
     // A preliminary message is sent only on behalf of a due alert.
     schedule: key.kind === 'preliminary' ? null : createSchedule(event),
   };
@@ -91,10 +92,18 @@ function getRetryDelayMs({ backoffExponent }: SosSms, canSendSms: boolean): numb
 
 function applyResult(result: SmsResult, canSendSms: boolean): MessageUpdate {
   return (message, event) => {
+    const backoff = {
+      backoffExponent: message.backoffExponent + 1,
+      schedule: reschedule(message, event, getRetryDelayMs(message, canSendSms)),
+    };
     switch (result.outcome) {
       case 'sent':
         return { outcome: 'sent', schedule: null };
       case 'unconfirmed': {
+        // Without service the message cannot have left, so this must not use up its one repeat.
+        if (!canSendSms) {
+          return { outcome: 'unconfirmed', ...backoff };
+        }
         const shouldRepeat = message.unconfirmedCount < MAX_UNCONFIRMED_REPEATS;
         return {
           outcome: 'unconfirmed',
@@ -103,12 +112,7 @@ function applyResult(result: SmsResult, canSendSms: boolean): MessageUpdate {
         };
       }
       case 'failed':
-        return {
-          outcome: 'failed',
-          failureReason: result.reason,
-          backoffExponent: message.backoffExponent + 1,
-          schedule: reschedule(message, event, getRetryDelayMs(message, canSendSms)),
-        };
+        return { outcome: 'failed', failureReason: result.reason, ...backoff };
     }
   };
 }
@@ -145,9 +149,11 @@ export const resetBackoff = updateMessages((message, event) => ({
 
 export const unscheduleMessages = updateMessages(() => ({ schedule: null }));
 
-export function unscheduleAlerts(phones: string[]): EventUpdate {
+export function withdrawAlertsExcept(phones: string[]): EventUpdate {
   return updateMessages(({ kind, phone }) =>
-    kind === 'alert' && phones.includes(phone) ? { schedule: null } : {},
+    kind === 'alert' && !phones.includes(phone)
+      ? { schedule: null, isWithdrawn: true }
+      : { isWithdrawn: false },
   );
 }
 

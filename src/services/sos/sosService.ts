@@ -2,11 +2,11 @@ import { createStore } from 'zustand/vanilla';
 import type { SosEvent } from '../../storage/records/sosEvent';
 import type { ReadonlyStore } from '../../storage/store';
 import type { MessagingContext } from '../MessagingContext';
+import { isAcknowledgement } from './acknowledgement';
 import { createCallLadder } from './callLadder';
 import {
   activateEvent,
   createArmedEvent,
-  dropRemovedRecipients,
   endEvent,
   listUnresolvedPhones,
   stopEvent,
@@ -14,15 +14,18 @@ import {
 import {
   canRetryMessage,
   findMessage,
+  getCurrentEvent,
   getSosActivity,
   isAlerting,
   isCountingDown,
+  isEventOpen,
   listMessages,
 } from './eventQueries';
 import { createEventRepository, type EventUpdate } from './eventRepository';
 import { createHoldTracker, type Hold, type HoldListener, type HoldTracker } from './holdTracker';
 import { createKeepAlive, getAlarmTime } from './keepAlive';
 import { endLadder } from './ladderUpdates';
+import { isAwaitingLoad, retryLoad } from './loadRetry';
 import { canSendSms, createMessageSender } from './messageSender';
 import {
   expireMessages,
@@ -37,7 +40,8 @@ import {
   startPositionSearch,
   type PositionSearch,
 } from './positionSearch';
-import { isAcknowledgement, listReplySenders, recordReply } from './replies';
+import { listReplySenders, recordReply } from './replies';
+import { followSetupChange, hasSosSetupChanged } from './setupChanges';
 import { createStatusAnnouncer } from './statusAnnouncer';
 
 /** The state that need not survive a kill. The rest is the current `SosEvent` in the store. */
@@ -79,12 +83,7 @@ export function createSosService(context: MessagingContext): SosService {
     setHold(hold);
     return {
       onComplete() {
-        if (isAlerting(events.getCurrent())) {
-          events.remove(armedEvent.id);
-        } else {
-          startSos(armedEvent, holdSearch);
-        }
-        requestStatusScreen();
+        completeHold(armedEvent, holdSearch);
         setHold(null);
       },
       onCancel() {
@@ -94,13 +93,26 @@ export function createSosService(context: MessagingContext): SosService {
     };
   }
 
+  function completeHold(heldEvent: SosEvent, startedSearch: PositionSearch | null): void {
+    if (isAlerting(events.getCurrent())) {
+      events.remove(heldEvent.id);
+    } else {
+      startSos(heldEvent, startedSearch);
+    }
+    requestStatusScreen();
+  }
+
   /** The new event takes over: the previous one sends and calls nothing more. */
-  function startSos(armedEvent: SosEvent, startedSearch: PositionSearch | null): void {
+  function startSos(heldEvent: SosEvent, startedSearch: PositionSearch | null): void {
     const previous = events.getCurrent();
     const alertedPhones = previous ? listUnresolvedPhones(events.update(previous, endEvent)) : [];
-    events.save(activateEvent({ ...armedEvent, alertedPhones }, store.getData(), device.clock));
+    const event = activateEvent({ ...heldEvent, alertedPhones }, store.getData(), device);
+    events.save(event);
     search = startedSearch;
     advanceSos();
+    if (!store.getState().isLoaded) {
+      retryLoad(context, event);
+    }
   }
 
   /**
@@ -161,6 +173,14 @@ export function createSosService(context: MessagingContext): SosService {
     });
   }
 
+  /** The load discards `unloadedEvent`, which began while the recipients were unknown. */
+  function handleLateLoad(unloadedEvent: SosEvent | undefined): void {
+    resumeStoredSos();
+    if (unloadedEvent !== undefined && isAwaitingLoad(unloadedEvent, device.clock)) {
+      completeHold(unloadedEvent, null);
+    }
+  }
+
   function retryIfOnline(event: SosEvent): void {
     if (canSendSms(deviceStatus.getState()) && getSosActivity(event) !== 'idle') {
       events.update(event, resetBackoff);
@@ -184,6 +204,13 @@ export function createSosService(context: MessagingContext): SosService {
 
   function updateCurrentEvent(update: EventUpdate): void {
     runCommand(event => events.update(event, update));
+  }
+
+  function updateOpenEvent(update: EventUpdate): void {
+    const event = events.getCurrent();
+    if (event !== undefined && isEventOpen(event, device.clock)) {
+      updateCurrentEvent(update);
+    }
   }
 
   function setHold(hold: Hold | null): void {
@@ -215,9 +242,9 @@ export function createSosService(context: MessagingContext): SosService {
   });
   store.subscribe(({ data, isLoaded }, previousState) => {
     if (isLoaded && !previousState.isLoaded) {
-      resumeStoredSos();
-    } else if (data.sosRecipients !== previousState.data.sosRecipients) {
-      updateCurrentEvent(event => dropRemovedRecipients(event, data.sosRecipients));
+      handleLateLoad(getCurrentEvent(previousState.data));
+    } else if (hasSosSetupChanged(previousState.data, data)) {
+      updateOpenEvent(followSetupChange(previousState.data, data));
     }
     // Stop must be on the screen while the countdown is spoken.
     if (isCountingDown(data) && !isCountingDown(previousState.data)) {

@@ -4,8 +4,14 @@ import { getEmergencyNumber } from '../../utils/emergencyNumbers';
 import { getDisplayName } from '../people';
 import type { ServiceContext } from '../ServiceContext';
 import { speakText } from '../speech';
-import { getCurrentEvent, isRunning } from './eventQueries';
+import { getCurrentEvent, getSosActivity, isRunning } from './eventQueries';
 import { getCountdownSeconds, getHeadline, getMessageTally } from './statusSummary';
+
+function getOutcomeKey(event: SosEvent): string {
+  const { id, state, isStopped, repliedPhones, results } = event;
+  const outcomes = results.map(({ outcome }) => outcome);
+  return JSON.stringify([id, state, isStopped, getSosActivity(event), repliedPhones, outcomes]);
+}
 
 /** Returns a function that speaks the status of `event` if it has changed, never during a call. */
 export function createStatusAnnouncer(context: ServiceContext): (event: SosEvent) => void {
@@ -46,12 +52,19 @@ export function createStatusAnnouncer(context: ServiceContext): (event: SosEvent
       .join('. ');
   }
 
+  let previous: { eventId: string; outcomeKey: string; speech: string } | null = null;
+
+  function recordAnnouncement(event: SosEvent, speech: string): void {
+    previous = { eventId: event.id, outcomeKey: getOutcomeKey(event), speech };
+  }
+
   // A process start must not repeat the last words of an SOS that has ended.
-  const storedEvent = getCurrentEvent(store.getData());
-  let previous =
-    storedEvent === undefined || isRunning(storedEvent)
-      ? null
-      : { eventId: storedEvent.id, speech: getSpeech(storedEvent) };
+  store.onLoad(() => {
+    const storedEvent = getCurrentEvent(store.getData());
+    if (storedEvent !== undefined && !isRunning(storedEvent)) {
+      recordAnnouncement(storedEvent, getSpeech(storedEvent));
+    }
+  });
 
   device.dialer.onCallStateChange(callState => {
     if (callState !== 'idle') {
@@ -60,17 +73,21 @@ export function createStatusAnnouncer(context: ServiceContext): (event: SosEvent
   });
 
   return event => {
-    if (device.dialer.getCallState() !== 'idle') {
+    // A new name or language changes the wording of an ended SOS, possibly days later.
+    const isUnchanged = !isRunning(event) && previous?.outcomeKey === getOutcomeKey(event);
+    if (isUnchanged || device.dialer.getCallState() !== 'idle') {
       return;
     }
     const speech = getSpeech(event);
-    if (previous?.eventId !== event.id || previous.speech !== speech) {
-      previous = { eventId: event.id, speech };
-      if (deviceStatus.getState().isScreenReaderEnabled && device.window.isForeground()) {
-        device.feedback.announceForAccessibility(speech);
-      } else {
-        speakText(context, speech);
-      }
+    const isRepeat = previous?.eventId === event.id && previous.speech === speech;
+    recordAnnouncement(event, speech);
+    if (isRepeat) {
+      return;
+    }
+    if (deviceStatus.getState().isScreenReaderEnabled && device.window.isForeground()) {
+      device.feedback.announceForAccessibility(speech);
+    } else {
+      speakText(context, speech);
     }
   };
 }

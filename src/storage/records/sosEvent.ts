@@ -24,6 +24,8 @@ const smsResultSchema = z.object({
     .enum(['no_signal', 'radio_off', 'no_sim', 'permission_denied', 'rate_limited', 'unknown'])
     .nullable(),
   hasLocation: z.boolean(),
+  /** `phone` is no longer an SMS recipient, so not even Retry sends the message. */
+  isWithdrawn: z.boolean(),
   attemptCount: countSchema,
   unconfirmedCount: countSchema,
   backoffExponent: countSchema,

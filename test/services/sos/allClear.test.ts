@@ -85,3 +85,14 @@ test('people alerted only by the previous SOS get the all-clear too', async () =
   await phone.advanceTime(HOUR_MS);
   expect(listAllClearPhones(phone)).toEqual([ANNA.phone]);
 });
+
+test('an all-clear that a new SOS withdrew is sent when that SOS is stopped', async () => {
+  const phone = await startSos({ data: { sosSettings: { mode: 'sms' } } });
+  await phone.set({ signal: false });
+  phone.getServices().sos.stopSos();
+  await holdSos(phone);
+  phone.getServices().sos.stopSos();
+  await phone.set({ signal: true });
+  await phone.advanceTime(HOUR_MS);
+  expect(listAllClearPhones(phone)).toHaveLength(3);
+});

@@ -89,6 +89,30 @@ test.each([
   expect(listCalledPhones(phone)).toEqual([ANNA.phone, DAVID.phone]);
 });
 
+test('an "OK" that arrives before its sender was alerted does not stop the ladder', async () => {
+  const phone = await startSos({ state: { fix: null, callDurationMs: 5000 } });
+  await phone.receiveText(ANNA.phone, 'OK');
+  await phone.advanceTime(MINUTE_MS);
+  expect(listCalledPhones(phone)).toEqual([ANNA.phone, DAVID.phone]);
+});
+
+test('"OK" from a person who was only called stops the ladder', async () => {
+  const phone = await startCountdown({ data: { sosSettings: { mode: 'call' } } });
+  await phone.receiveText(ANNA.phone, 'OK');
+  await phone.advanceTime(MINUTE_MS);
+  expect(listCalledPhones(phone)).toEqual([ANNA.phone]);
+});
+
+test('the keyword from an SOS person gets a reply, and does not stop the ladder', async () => {
+  const phone = await startCountdown();
+  await phone.receiveText(ANNA.phone, 'where');
+  await phone.advanceTime(20_000);
+  expect(phone.log().slice(4)).toMatchObject([
+    { kind: 'text', to: ANNA.phone },
+    { kind: 'call', to: DAVID.phone },
+  ]);
+});
+
 test('"OK" is heard with the process dead', async () => {
   const phone = await startCountdown();
   await phone.kill();
@@ -104,14 +128,44 @@ test('"Call next" works after Stop, and does not restart the ladder', async () =
   expect(listCalledPhones(phone)).toEqual([ANNA.phone, DAVID.phone]);
 });
 
-test('the first call waits until a call in progress has ended', async () => {
-  const phone = await startPhone();
-  await phone.receiveCall(TOM.phone);
-  await holdSos(phone);
-  await phone.advanceTime(MINUTE_MS);
-  await phone.endCall();
-  await phone.advanceTime(20_000);
-  expect(phone.getCalls()).toMatchObject([{ to: ANNA.phone, at: phone.getTime() }]);
+describe('a hold during an ordinary call', () => {
+  async function startSosDuringCall(remainingCallMs: number, setup?) {
+    const phone = await startPhone(setup);
+    await phone.receiveCall(TOM.phone);
+    await phone.pressCallButton();
+    await holdSos(phone);
+    await phone.advanceTime(remainingCallMs);
+    await phone.endCall();
+    await phone.set({ callDurationMs: 5000 });
+    return phone;
+  }
+
+  test('calls once that call has ended', async () => {
+    const phone = await startSosDuringCall(MINUTE_MS);
+    await phone.advanceTime(20_000);
+    expect(phone.getCalls()).toMatchObject([{ to: ANNA.phone, at: phone.getTime() }]);
+  });
+
+  test('keeps every round of the ladder', async () => {
+    const phone = await startSosDuringCall(MINUTE_MS);
+    await phone.advanceTime(HOUR_MS);
+    expect(phone.getCalls()).toHaveLength(6);
+  });
+
+  test('still places the first call if that call lasts over 2 minutes', async () => {
+    const phone = await startSosDuringCall(5 * MINUTE_MS);
+    await phone.advanceTime(HOUR_MS);
+    expect(listCalledPhones(phone)).toEqual([ANNA.phone]);
+  });
+
+  test('falls back to a call in "text only" mode without the SMS permission', async () => {
+    const phone = await startSosDuringCall(MINUTE_MS, {
+      data: { sosSettings: { mode: 'sms' } },
+      state: { permissions: { sendSms: false } },
+    });
+    await phone.advanceTime(20_000);
+    expect(listCalledPhones(phone)).toEqual([ANNA.phone]);
+  });
 });
 
 test('an emergency number as a recipient only opens the dialer, and is never recorded as called', async () => {
@@ -179,6 +233,18 @@ describe('speech', () => {
     await phone.set({ radioFaults: [] });
     await phone.advanceTime(MINUTE_MS);
     expect(phone.isSpeaking()).toBe(false);
+  });
+
+  test('does not return after an ordinary call once a name in it has changed', async () => {
+    const phone = await startCountdown();
+    await phone.receiveText(ANNA.phone, 'OK');
+    await phone.getServices().store.commit(({ contacts }) => ({
+      contacts: contacts.map(contact => ({ ...contact, name: `Dear ${contact.name}` })),
+    }));
+    const expected = phone.getSpeech();
+    await phone.receiveCall(TOM.phone);
+    await phone.endCall();
+    expect(phone.getSpeech()).toEqual(expected);
   });
 
   test('goes through the screen reader when one is on', async () => {

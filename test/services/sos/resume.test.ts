@@ -109,3 +109,55 @@ test('a restart after the SOS has ended is silent', async () => {
   await phone.openApp();
   expect([phone.log(), phone.getSpeech()]).toEqual(expected);
 });
+
+test('a late load after the SOS has ended is silent', async () => {
+  const phone = await startSos({ data: { sosSettings: { mode: 'sms' } } });
+  const expected = phone.getSpeech();
+  await phone.kill();
+  await phone.set({ isStorageReadFailing: true });
+  await phone.openApp();
+  await phone.set({ isStorageReadFailing: false });
+  await phone.getServices().store.synchronize();
+  expect(phone.getSpeech()).toEqual(expected);
+});
+
+describe('a hold that completes while storage is unreadable', () => {
+  const UNREADABLE = { state: { isStorageReadFailing: true } };
+
+  async function repairStorage(phone): Promise<void> {
+    await phone.set({ isStorageReadFailing: false });
+    await phone.advanceTime(10_000);
+  }
+
+  test('texts and calls once it can be read, with no further tap', async () => {
+    const phone = await startSos(UNREADABLE);
+    await phone.advanceTime(MINUTE_MS);
+    await repairStorage(phone);
+    expect(listAlerts(phone)).toHaveLength(3);
+    expect(listCalledPhones(phone)).toEqual([ANNA.phone]);
+  });
+
+  test('does not call over the dialer that shows the emergency number', async () => {
+    const phone = await startSos(UNREADABLE);
+    phone.getServices().sos.callEmergencyNumber();
+    await repairStorage(phone);
+    expect(phone.log().map(({ kind }) => kind)).toEqual(['dialer', 'text', 'text', 'text']);
+  });
+
+  test('sends nothing after "I am safe"', async () => {
+    const phone = await startSos(UNREADABLE);
+    phone.getServices().sos.stopSos();
+    await repairStorage(phone);
+    expect(phone.log()).toEqual([]);
+  });
+
+  test('ends after 5 minutes', async () => {
+    const phone = await startSos(UNREADABLE);
+    await phone.advanceTime(5 * MINUTE_MS);
+    await repairStorage(phone);
+    await phone.getServices().store.synchronize();
+    await phone.advanceTime(MINUTE_MS);
+    expect(phone.log()).toEqual([]);
+    expect(phone.isForegroundServiceRunning()).toBe(false);
+  });
+});
