@@ -795,6 +795,8 @@ export const de: Translation = {
       preciseLocation: 'Genauen Standort zulassen',
       backgroundUsage: 'Nutzung im Hintergrund zulassen',
       batteryManager: 'Porchlight weiterlaufen lassen',
+      medicalIdChannel: 'Hinweis zum Notfallpass zulassen',
+      permissionAutoReset: 'Berechtigungen behalten',
     },
     introduction: 'Tippen Sie auf „Einstellungen öffnen“. Dann:',
     steps: {
@@ -813,6 +815,8 @@ export const de: Translation = {
       enablePreciseLocation: 'Schalten Sie „Genauen Standort verwenden“ ein.',
       enableNotifications: 'Schalten Sie die Benachrichtigungen von Porchlight ein.',
       enableSharingChannel: 'Steht dort „{{channel}}“, schalten Sie auch das ein.',
+      enableMedicalIdChannel: 'Schalten Sie „{{medicalIdChannel}}“ ein.',
+      disableAutoReset: 'Schalten Sie ganz unten den Schalter für nicht verwendete Apps aus.',
       openAppMenu: 'Gehen Sie zurück zu „App-Info“ und tippen Sie oben auf die drei Punkte.',
       allowRestrictedSettings: 'Tippen Sie auf „Eingeschränkte Einstellungen zulassen“.',
       repeatSmsSteps: 'Tippen Sie noch einmal auf „Berechtigungen“, „SMS“ und „Zulassen“.',
@@ -913,6 +917,8 @@ export const de: Translation = {
       incomingSmsDenied: 'SMS sind nicht lesbar',
       requestsUnsupported: 'Keine Anfragen möglich',
       notificationsBlocked: 'Hinweise sind blockiert',
+      medicalIdChannelBlocked: 'Notfallpass-Hinweis ist aus',
+      permissionAutoReset: 'Porchlight kann pausieren',
       batterySaver: 'Energiesparen ist an',
       batteryOptimized: 'Akkunutzung ist begrenzt',
       selectedSimMissing: 'Die gewählte SIM fehlt',
@@ -947,6 +953,7 @@ export const de: Translation = {
         'Porchlight kann hier keine SMS lesen. Schalten Sie die Anfragen dieser Personen aus',
       sharingNoticeHidden: 'Das Telefon kann die Freigabe nicht anzeigen',
       medicalIdHidden: 'Der Notfallpass fehlt vielleicht auf dem Sperrbildschirm',
+      permissionsAtRisk: 'Nach einigen Monaten ohne Öffnen wären SMS und Anrufe nicht mehr möglich',
       fallbackSimUsed: 'SMS und Anrufe nutzen eine andere SIM',
       changesAtRisk: 'Vielleicht ist der Speicher voll',
       recordsQuarantined: 'Prüfen Sie, ob etwas fehlt',
@@ -1100,7 +1107,7 @@ export const de: Translation = {
       confirm: 'Zeigen',
       blockedTitle: 'Hinweise sind blockiert',
       blockedMessage:
-        'Der Notfallpass erscheint erst auf dem Sperrbildschirm, wenn sie zugelassen sind.',
+        'Der Notfallpass erscheint erst auf dem Sperrbildschirm, wenn Benachrichtigungen zugelassen sind.',
       allow: 'Zulassen',
     },
     saveBackup: {
