@@ -7,8 +7,8 @@ const RUN_COUNT = Number(process.env.SOS_SIMULATION_RUNS ?? 2000);
 const SEED = Number(process.env.SOS_SIMULATION_SEED ?? 1);
 const TIMEOUT_PER_RUN_MS = 250;
 
-/** More than one SOS with three texts and one call makes. */
-const MAX_DEVICE_CALL_COUNT = 150;
+/** Exceeds the number of device calls in the SOS of the exhaustive kill test. */
+const MAX_DEVICE_CALL_COUNT = 100;
 
 // JS timers stay frozen throughout, as they do behind Android's call screen.
 beforeAll(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'Date'] }));

@@ -7,7 +7,13 @@ import {
 } from '../../constants/sos';
 import type { CallState } from '../../device/Dialer';
 import type { CallLadderState, SosCall, SosEvent } from '../../storage/records/sosEvent';
-import { getCurrentCall, isDirectCall, isOnEmergencyCall, listCalls } from './eventQueries';
+import {
+  getCurrentCall,
+  getDialerCall,
+  isDirectCall,
+  isOnEmergencyCall,
+  listCalls,
+} from './eventQueries';
 import type { EventUpdate } from './eventRepository';
 
 /** The age at which the ladder's phase times out, or `Infinity`. */
@@ -111,6 +117,16 @@ function recordOwnCallStart(event: SosEvent): SosEvent {
 
 function recordOtherCallStart(event: SosEvent): SosEvent {
   return cancelFollowUpCalls({ ...event, ladder: enterPhase(event, 'in_call') });
+}
+
+/** For a process start: the call in progress may be a later one whose record a kill lost. */
+export function recordCallAtResume(callState: CallState): EventUpdate {
+  return event => {
+    const awaitsDirectCall = event.ladder.phase === 'dialing' && getDialerCall(event) === undefined;
+    return awaitsDirectCall && callState === 'offhook'
+      ? { ...event, ladder: enterPhase(event, 'in_call') }
+      : event;
+  };
 }
 
 /** Returns the transition that `callState` and the event's age require, if there is one. */

@@ -24,7 +24,7 @@ import {
 import { createEventRepository, type EventUpdate } from './eventRepository';
 import { createHoldTracker, type Hold, type HoldListener, type HoldTracker } from './holdTracker';
 import { createKeepAlive, getAlarmTime } from './keepAlive';
-import { endLadder } from './ladderUpdates';
+import { endLadder, recordCallAtResume } from './ladderUpdates';
 import { isAwaitingLoad, retryLoad } from './loadRetry';
 import { canSendSms, createMessageSender } from './messageSender';
 import {
@@ -168,6 +168,9 @@ export function createSosService(context: MessagingContext): SosService {
       listMessages(event)
         .filter(({ outcome }) => outcome === 'pending')
         .forEach(message => events.update(event, recordLostResult(message)));
+      if (event.state === 'calling') {
+        events.update(event, recordCallAtResume(device.dialer.getCallState()));
+      }
       // Service may have returned while the process was dead.
       retryIfOnline(event);
     });

@@ -1,7 +1,13 @@
 import { DEFAULT_FIX } from '../../../dev/phone/PhoneConfig';
 import { ANNA, DAVID } from '../../../dev/presets/people';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/constants/time';
-import { holdSos, listCalledPhones, listSentTexts, startSos } from '../../support/sosHold';
+import {
+  getStoredEvent,
+  holdSos,
+  listCalledPhones,
+  listSentTexts,
+  startSos,
+} from '../../support/sosHold';
 import { startPhone } from '../../support/startPhone';
 
 const SLOW_FIX = { state: { fix: { ...DEFAULT_FIX, afterMs: 4000 } } };
@@ -33,6 +39,18 @@ test('a kill during the call repeats neither the texts nor the call', async () =
   await phone.kill();
   await phone.advanceTime(MINUTE_MS);
   expect(phone.log()).toHaveLength(4);
+});
+
+test('a call found in progress after a kill is not credited to an earlier number', async () => {
+  const phone = await startSos({ state: { callStartDelayMs: null } });
+  await phone.set({ callStartDelayMs: 0 });
+  await phone.injectFault({ method: 'dialer.call', effect: 'killAfter' });
+  await phone.advanceTime(MINUTE_MS);
+  expect(listCalledPhones(phone)).toEqual([ANNA.phone, DAVID.phone]);
+  expect(getStoredEvent(phone).results[3]).toMatchObject({
+    phone: ANNA.phone,
+    outcome: 'unconfirmed',
+  });
 });
 
 test('after a reboot with two broadcasts, the ladder calls the next person once', async () => {
