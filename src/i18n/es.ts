@@ -656,7 +656,7 @@ export const es: Translation = {
       retryLabel: 'Reintentar con {{name}}',
     },
     status: {
-      title: 'Quién sabe dónde está',
+      title: 'Quién ve su ubicación',
       explanation: 'Estas personas pueden recibir un SMS que dice dónde está su teléfono.',
       emptyTitle: 'No se comparte la ubicación',
       emptyMessage: 'Su ubicación solo se envía cuando usted la envía o mantiene pulsado SOS.',
@@ -1211,8 +1211,8 @@ export const es: Translation = {
         full: 'Llamar ya: {{name}}',
       },
       callNext: {
-        short: 'Llamar ahora',
-        full: 'Llamar ahora: {{name}}',
+        short: 'Siguiente llamada',
+        full: 'Siguiente llamada: {{name}}',
       },
       backToCall: 'Volver a la llamada',
       stopCalls: 'Parar',

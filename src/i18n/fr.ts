@@ -263,7 +263,7 @@ export const fr: Translation = {
     },
     list: {
       title: 'Personnes',
-      emptyTitle: 'Personne pour l’instant',
+      emptyTitle: 'Aucune personne pour l’instant',
       emptyMessage: 'Touchez Ajouter pour mettre un premier visage sur l’accueil.',
     },
     editor: {
@@ -441,7 +441,7 @@ export const fr: Translation = {
     send: {
       title: 'Envoyer ma position',
       question: 'Qui doit la recevoir\u00a0?',
-      emptyTitle: 'Personne à choisir pour l’instant',
+      emptyTitle: 'Aucune personne à choisir pour l’instant',
       emptyMessage: 'Vous pouvez taper un numéro de téléphone.',
       typeNumber: 'Taper un numéro',
       next: 'Suivant',
@@ -549,7 +549,7 @@ export const fr: Translation = {
       untestedDetail:
         'Certains téléphones envoient des chats (RCS) au lieu de SMS. Ils restent sans réponse.',
       pickerTitle: 'Qui peut demander\u00a0?',
-      pickerEmptyTitle: 'Personne à choisir',
+      pickerEmptyTitle: 'Aucune personne à choisir',
       pickerEmptyMessage: 'Touchez «\u00a0Autre personne\u00a0» pour taper un nom et un numéro.',
     },
     person: {
@@ -905,7 +905,7 @@ export const fr: Translation = {
     showStepsLabel: 'Étapes\u00a0: {{finding}}',
     findings: {
       storageUnreadable: 'Données illisibles',
-      noRecipients: 'SOS\u00a0: personne à alerter',
+      noRecipients: 'SOS\u00a0: aucun destinataire',
       noReachableRecipients: 'Le SOS n’alerte personne',
       airplaneMode: 'Mode Avion activé',
       noSim: 'Pas de carte SIM',

@@ -649,7 +649,7 @@ export const it: Translation = {
       retryLabel: 'Riprova con {{name}}',
     },
     status: {
-      title: 'Chi sa dove si trova',
+      title: 'Chi vede la sua posizione',
       explanation: 'Queste persone possono ricevere un SMS che dice dov’è il suo telefono.',
       emptyTitle: 'Invio della posizione disattivato',
       emptyMessage: 'La posizione parte solo quando la invia lei o tiene premuto SOS.',
@@ -1202,8 +1202,8 @@ export const it: Translation = {
         full: 'Chiama subito: {{name}}',
       },
       callNext: {
-        short: 'Ora chiama',
-        full: 'Ora chiama: {{name}}',
+        short: 'Prossima chiamata',
+        full: 'Prossima chiamata: {{name}}',
       },
       backToCall: 'Torna alla chiamata',
       stopCalls: 'Ferma',

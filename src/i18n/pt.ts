@@ -653,7 +653,7 @@ export const pt: Translation = {
       retryLabel: 'Repetir para {{name}}',
     },
     status: {
-      title: 'Quem sabe onde está',
+      title: 'Quem vê a sua posição',
       explanation: 'Estas pessoas podem receber um SMS que diz onde está o seu telefone.',
       emptyTitle: 'Envio da posição desativado',
       emptyMessage: 'A sua posição só é enviada se usar Enviar posição ou segurar o SOS.',

@@ -54,6 +54,7 @@ const useStyles = createStyleHook(({ colors, fontSizes, isShortViewport }) => ({
   button: {
     flexGrow: 1,
     alignItems: 'center',
+    paddingHorizontal: 1,
     paddingVertical: isShortViewport ? 3 : 5,
     borderRadius: RADII.card,
     borderWidth: 1,
