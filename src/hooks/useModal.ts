@@ -4,6 +4,7 @@ import type { Unsubscribe } from '../device/Unsubscribe';
 import { useBackKey } from './useBackKey';
 import { useRequiredContext } from './useRequiredContext';
 import { useServices } from './useServices';
+import { useSosStatusRequest } from './useSosStatusRequest';
 
 export interface ModalRegistry {
   /** Hides the screens from assistive technology until the returned function is called. */
@@ -21,6 +22,7 @@ export function useModal(onDismiss: () => void): void {
   const dismissModal = useEffectEvent(onDismiss);
 
   useBackKey(onDismiss);
+  useSosStatusRequest(onDismiss);
   useEffect(() => Keyboard.dismiss(), []);
   useEffect(registerModal, [registerModal]);
   useEffect(() => device.launcher.onHomeIntent(() => dismissModal()), [device]);

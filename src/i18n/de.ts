@@ -219,6 +219,8 @@ export const de: Translation = {
     discardMessage: 'Ihre Änderungen gehen verloren.',
     discard: 'Verlassen',
     keepEditing: 'Weiter bearbeiten',
+    unreadableTitle: 'Die Angaben waren nicht lesbar',
+    unreadableHint: 'Tippen Sie auf „Nochmal“. Hilft das nicht, starten Sie das Telefon neu.',
     saveFailedTitle: 'Das wurde nicht gespeichert',
     saveFailedMessage:
       'Das Telefon konnte die Änderung nicht speichern. Schaffen Sie Platz und versuchen Sie es noch einmal.',
@@ -687,8 +689,6 @@ export const de: Translation = {
     details: 'Medizinische Angaben',
     empty: 'Keine Angaben eingetragen',
     emptyHint: 'Tippen Sie auf „Ändern“, um Allergien, Erkrankungen und Medikamente einzutragen.',
-    unreadableTitle: 'Die Angaben waren nicht lesbar',
-    unreadableHint: 'Tippen Sie auf „Nochmal“. Hilft das nicht, starten Sie das Telefon neu.',
     damageWarning:
       'Einige Angaben waren nicht lesbar. Eine Allergie oder ein Medikament kann fehlen.',
     notEntered: 'Nicht eingetragen',
@@ -994,6 +994,7 @@ export const de: Translation = {
     pills: {
       sosRunning: 'SOS ruft Hilfe',
       sosRetrying: 'SOS versucht es weiter',
+      sosEnded: 'Letztes SOS anzeigen',
       testSosRunning: 'Ein Test-SOS läuft',
       ringerOff: 'Ton ist aus. Einschalten',
       homeRoleLost: 'Startseite zurückholen',
@@ -1298,6 +1299,10 @@ export const de: Translation = {
       locationDenied: {
         title: 'Standort nicht zugelassen',
         detail: 'SOS kann nicht sagen, wo Sie sind.',
+      },
+      unloaded: {
+        title: 'Die SOS-Liste ließ sich nicht öffnen',
+        detail: 'SOS versucht es noch einige Minuten.',
       },
       unsaved: {
         title: 'Das Telefon kann nicht speichern',

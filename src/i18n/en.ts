@@ -204,6 +204,8 @@ export const en = {
     discardMessage: 'Your changes will be lost.',
     discard: 'Leave',
     keepEditing: 'Keep editing',
+    unreadableTitle: 'The details could not be read',
+    unreadableHint: 'Press Retry. If that does not help, restart the phone.',
     saveFailedTitle: 'That was not saved',
     saveFailedMessage: 'The phone could not store the change. Free some space, then try again.',
     phoneNumber: 'Phone number',
@@ -646,8 +648,6 @@ export const en = {
     details: 'Medical details',
     empty: 'No details entered',
     emptyHint: 'Press Edit to add allergies, conditions and medications.',
-    unreadableTitle: 'The details could not be read',
-    unreadableHint: 'Press Retry. If that does not help, restart the phone.',
     damageWarning: 'Some details could not be read. An allergy or a medication may be missing.',
     notEntered: 'Not entered',
     noKnownAllergies: 'No known allergies',
@@ -942,6 +942,7 @@ export const en = {
     pills: {
       sosRunning: 'SOS is getting help',
       sosRetrying: 'SOS is still trying to text',
+      sosEnded: 'Show my last SOS',
       testSosRunning: 'A test SOS is running',
       ringerOff: 'Sound is off. Turn it on',
       homeRoleLost: 'Restore my home screen',
@@ -1188,6 +1189,10 @@ export const en = {
       noSignal: { title: 'No signal', detail: 'An emergency call may still work.' },
       locationOff: { title: 'Location is off', detail: 'SOS cannot say where you are.' },
       locationDenied: { title: 'Location is not allowed', detail: 'SOS cannot say where you are.' },
+      unloaded: {
+        title: 'Your SOS list did not open',
+        detail: 'SOS keeps trying for a few minutes.',
+      },
       unsaved: {
         title: 'The phone cannot save',
         detail: 'SOS carries on. Do not restart the phone.',

@@ -213,6 +213,8 @@ export const es: Translation = {
     discardMessage: 'Se perderán sus cambios.',
     discard: 'Salir',
     keepEditing: 'Seguir editando',
+    unreadableTitle: 'No se han podido leer los datos',
+    unreadableHint: 'Toque Reintentar. Si no funciona, reinicie el teléfono.',
     saveFailedTitle: 'No se ha guardado',
     saveFailedMessage:
       'El teléfono no ha podido guardar el cambio. Libere espacio e inténtelo de nuevo.',
@@ -681,8 +683,6 @@ export const es: Translation = {
     details: 'Datos médicos',
     empty: 'No hay datos',
     emptyHint: 'Toque Editar para añadir alergias, enfermedades y medicamentos.',
-    unreadableTitle: 'No se han podido leer los datos',
-    unreadableHint: 'Toque Reintentar. Si no funciona, reinicie el teléfono.',
     damageWarning:
       'Algunos datos no se han podido leer. Puede faltar una alergia o un medicamento.',
     notEntered: 'Sin rellenar',
@@ -984,6 +984,7 @@ export const es: Translation = {
     pills: {
       sosRunning: 'El SOS pide ayuda',
       sosRetrying: 'El SOS sigue intentándolo',
+      sosEnded: 'Ver mi último SOS',
       testSosRunning: 'SOS de prueba en curso',
       ringerOff: 'Sin sonido. Activarlo',
       homeRoleLost: 'Recuperar mi inicio',
@@ -1286,6 +1287,10 @@ export const es: Translation = {
       locationDenied: {
         title: 'Ubicación no permitida',
         detail: 'El SOS no puede decir dónde está.',
+      },
+      unloaded: {
+        title: 'No se abrió su lista de SOS',
+        detail: 'SOS lo seguirá intentando unos minutos.',
       },
       unsaved: {
         title: 'El teléfono no puede guardar',

@@ -218,6 +218,8 @@ export const fr: Translation = {
     discardMessage: 'Vos modifications seront perdues.',
     discard: 'Quitter',
     keepEditing: 'Continuer à modifier',
+    unreadableTitle: 'Impossible de lire les informations',
+    unreadableHint: 'Touchez Réessayer. Si cela ne suffit pas, redémarrez le téléphone.',
     saveFailedTitle: 'Cela n’a pas été enregistré',
     saveFailedMessage:
       'Le téléphone n’a pas pu enregistrer la modification. Libérez de la place, puis réessayez.',
@@ -687,8 +689,6 @@ export const fr: Translation = {
     details: 'Informations médicales',
     empty: 'Aucune information saisie',
     emptyHint: 'Touchez Modifier pour ajouter allergies, maladies et médicaments.',
-    unreadableTitle: 'Impossible de lire les informations',
-    unreadableHint: 'Touchez Réessayer. Si cela ne suffit pas, redémarrez le téléphone.',
     damageWarning:
       'Certaines informations sont illisibles. Il peut manquer une allergie ou un médicament.',
     notEntered: 'Non renseigné',
@@ -1002,6 +1002,7 @@ export const fr: Translation = {
     pills: {
       sosRunning: 'Le SOS demande de l’aide',
       sosRetrying: 'Le SOS essaie encore',
+      sosEnded: 'Voir mon dernier SOS',
       testSosRunning: 'SOS de test en cours',
       ringerOff: 'Son coupé. Le remettre',
       homeRoleLost: 'Rétablir mon accueil',
@@ -1307,6 +1308,10 @@ export const fr: Translation = {
       locationDenied: {
         title: 'Position non autorisée',
         detail: 'Le SOS ne peut pas dire où vous êtes.',
+      },
+      unloaded: {
+        title: 'Votre liste SOS ne s’est pas ouverte',
+        detail: 'Le SOS réessaie pendant quelques minutes.',
       },
       unsaved: {
         title: 'Le téléphone ne peut pas enregistrer',

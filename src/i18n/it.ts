@@ -210,6 +210,8 @@ export const it: Translation = {
     discardMessage: 'Le modifiche andranno perse.',
     discard: 'Esci',
     keepEditing: 'Continua a modificare',
+    unreadableTitle: 'Impossibile leggere i dati',
+    unreadableHint: 'Tocchi Riprova. Se non basta, riavvii il telefono.',
     saveFailedTitle: 'Non è stato salvato',
     saveFailedMessage: 'Il telefono non ha potuto salvare la modifica. Liberi spazio, poi riprovi.',
     phoneNumber: 'Numero di telefono',
@@ -674,8 +676,6 @@ export const it: Translation = {
     details: 'Informazioni mediche',
     empty: 'Nessun dato inserito',
     emptyHint: 'Tocchi Modifica per aggiungere allergie, malattie e farmaci.',
-    unreadableTitle: 'Impossibile leggere i dati',
-    unreadableHint: 'Tocchi Riprova. Se non basta, riavvii il telefono.',
     damageWarning: 'Alcuni dati non sono leggibili. Potrebbe mancare un’allergia o un farmaco.',
     notEntered: 'Non indicato',
     noKnownAllergies: 'Nessuna allergia nota',
@@ -974,6 +974,7 @@ export const it: Translation = {
     pills: {
       sosRunning: 'L’SOS sta chiedendo aiuto',
       sosRetrying: 'L’SOS sta ancora provando',
+      sosEnded: 'Mostra l’ultimo SOS',
       testSosRunning: 'SOS di prova in corso',
       ringerOff: 'Suoneria spenta. La attivi',
       homeRoleLost: 'Ripristina la mia Home',
@@ -1278,6 +1279,10 @@ export const it: Translation = {
       locationDenied: {
         title: 'Posizione non consentita',
         detail: 'L’SOS non può dire dove si trova.',
+      },
+      unloaded: {
+        title: 'La lista SOS non si è aperta',
+        detail: 'L’SOS riprova per qualche minuto.',
       },
       unsaved: {
         title: 'Il telefono non può salvare',

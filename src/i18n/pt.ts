@@ -212,6 +212,8 @@ export const pt: Translation = {
     discardMessage: 'As suas alterações serão perdidas.',
     discard: 'Sair',
     keepEditing: 'Continuar a editar',
+    unreadableTitle: 'Não foi possível ler os dados',
+    unreadableHint: 'Toque em Repetir. Se não resolver, reinicie o telefone.',
     saveFailedTitle: 'Isto não foi guardado',
     saveFailedMessage:
       'O telefone não conseguiu guardar a alteração. Apague algo para ter espaço e tente de novo.',
@@ -678,8 +680,6 @@ export const pt: Translation = {
     details: 'Dados médicos',
     empty: 'Nenhum dado preenchido',
     emptyHint: 'Toque em Editar para adicionar alergias, doenças e medicamentos.',
-    unreadableTitle: 'Não foi possível ler os dados',
-    unreadableHint: 'Toque em Repetir. Se não resolver, reinicie o telefone.',
     damageWarning: 'Não foi possível ler alguns dados. Pode faltar uma alergia ou um medicamento.',
     notEntered: 'Não preenchido',
     noKnownAllergies: 'Sem alergias conhecidas',
@@ -982,6 +982,7 @@ export const pt: Translation = {
     pills: {
       sosRunning: 'Pedido de ajuda em curso',
       sosRetrying: 'O SOS continua a tentar',
+      sosEnded: 'Ver o último SOS',
       testSosRunning: 'SOS de teste em curso',
       ringerOff: 'Sem som. Ativar o som',
       homeRoleLost: 'Recuperar o meu início',
@@ -1284,6 +1285,10 @@ export const pt: Translation = {
       locationDenied: {
         title: 'Localização não permitida',
         detail: 'O SOS não pode dizer onde está.',
+      },
+      unloaded: {
+        title: 'A lista do SOS não abriu',
+        detail: 'O SOS continua a tentar durante alguns minutos.',
       },
       unsaved: {
         title: 'O telefone não consegue guardar',

@@ -8,6 +8,8 @@ const FORMAT_VERSION_KEY = 'formatVersion';
 
 export const STORAGE_KEYS = [FORMAT_VERSION_KEY, ...TABLE_NAMES];
 
+const MEDICAL_TABLE_NAMES: string[] = ['medicalRecord', 'medications'] satisfies TableName[];
+
 function deserializeTable(name: TableName, json: string) {
   try {
     const { value, rejectedValues } = TABLES[name].decode(JSON.parse(json));
@@ -38,6 +40,9 @@ export function deserializeData(entries: Record<string, string | null>): StoredD
         rejectedRecords.push({ tableName, json, isAcknowledged: false }),
       );
     }
+  }
+  if (rejectedRecords.some(({ tableName }) => MEDICAL_TABLE_NAMES.includes(tableName))) {
+    data = { ...data, medicalRecord: { ...data.medicalRecord, isDamaged: true } };
   }
   // An invalid record is rejected again on every load until its table is rewritten.
   const { quarantine } = data;

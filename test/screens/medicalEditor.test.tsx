@@ -63,6 +63,7 @@ test('Save stores every field, including list items that were only typed', async
     homeAddress: '12 Example Lane',
     photoUri: null,
     updatedAt: phone.getTime(),
+    isDamaged: false,
   });
 });
 

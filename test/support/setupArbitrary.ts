@@ -75,6 +75,7 @@ const medicalRecord = fc.record({
   homeAddress: line,
   advanceDirective: line,
   updatedAt: fc.option(timestamp),
+  isDamaged: fc.boolean(),
 });
 
 const settings = fc.record({

@@ -6,7 +6,10 @@ import { useDialogs } from '../../hooks/useDialogs';
 import { useEnableRinger } from '../../hooks/useEnableRinger';
 import { useHomePills } from '../../hooks/useHomePills';
 import { useRequestHomeRole } from '../../hooks/useRequestHomeRole';
+import { useStoredData } from '../../hooks/useStoredData';
 import type { PillName } from '../../services/safety/homePills';
+import { getEndedEvent } from '../../services/sos/eventQueries';
+import { EndedSosPill } from './EndedSosPill';
 
 export const StatusPills = memo(function StatusPillsView() {
   const { t } = useTranslation();
@@ -15,6 +18,7 @@ export const StatusPills = memo(function StatusPillsView() {
   const enableRinger = useEnableRinger();
   const requestHomeRole = useRequestHomeRole();
   const pillNames = useHomePills();
+  const endedEvent = useStoredData(getEndedEvent);
 
   function showBatteryAdvice(): Promise<void> {
     return showMessage({
@@ -61,5 +65,12 @@ export const StatusPills = memo(function StatusPillsView() {
     }
   }
 
-  return pillNames.map(name => <StatusPill key={name} {...getPillProps(name)} />);
+  return (
+    <>
+      {pillNames.map(name => (
+        <StatusPill key={name} {...getPillProps(name)} />
+      ))}
+      {endedEvent && <EndedSosPill event={endedEvent} />}
+    </>
+  );
 });

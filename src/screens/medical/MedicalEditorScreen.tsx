@@ -1,28 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { FormError } from '../../components/FormError';
 import { FormScreen } from '../../components/FormScreen';
 import { PhotoField } from '../../components/photo/PhotoField';
 import { SectionHeading } from '../../components/SectionHeading';
 import { SwitchRow } from '../../components/SwitchRow';
 import { MAX_MEDICAL_NOTES_LENGTH } from '../../constants/limits';
-import { useServices } from '../../hooks/useServices';
 import { hasItemText } from '../../services/medical/medicalDraft';
 import { BloodTypeField } from './BloodTypeField';
 import { DateOfBirthField } from './DateOfBirthField';
 import { DoctorFields } from './DoctorFields';
 import { ListEditor } from './ListEditor';
 import { MedicalTextField } from './MedicalTextField';
-import { UnreadableRecordScreen } from './UnreadableRecordScreen';
 import { useMedicalForm } from './useMedicalForm';
 
 export function MedicalEditorScreen() {
-  const isLoaded = useStore(useServices().store, state => state.isLoaded);
-  // A draft of unloaded data is empty, and would overwrite the record once storage recovers.
-  return isLoaded ? <MedicalForm /> : <UnreadableRecordScreen />;
-}
-
-function MedicalForm() {
   const { t } = useTranslation();
   const form = useMedicalForm();
   const { draft, errors, updateDraft } = form;

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { BigButton } from '../../components/BigButton';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { UnreadableDataScreen } from '../../components/UnreadableDataScreen';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useIsDataLoaded } from '../../hooks/useIsDataLoaded';
 import { useIsSetupLocked } from '../../hooks/useIsSetupLocked';
 import { useMedicalData } from '../../hooks/useMedicalData';
 import { useRegion } from '../../hooks/useRegion';
-import { useServices } from '../../hooks/useServices';
 import {
   buildMedicalSections,
   hasMedicalDetails,
@@ -17,14 +17,13 @@ import {
 } from '../../services/medical/medicalSections';
 import { MedicalIdHeader } from './MedicalIdHeader';
 import { MedicalSectionCard } from './MedicalSectionCard';
-import { UnreadableRecordScreen } from './UnreadableRecordScreen';
 
 const HEADER_SECTION_IDS: MedicalSectionId[] = ['fullName', 'dateOfBirth'];
 
 export function MedicalIdScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isLoaded = useStore(useServices().store, state => state.isLoaded);
+  const isLoaded = useIsDataLoaded();
   const isSetupLocked = useIsSetupLocked();
   const data = useMedicalData();
   const dateFormatter = useDateFormatter();
@@ -35,7 +34,7 @@ export function MedicalIdScreen() {
   );
 
   if (!isLoaded) {
-    return <UnreadableRecordScreen />;
+    return <UnreadableDataScreen title={t('medical.title')} />;
   }
   const editButton = (
     <BigButton
@@ -47,7 +46,7 @@ export function MedicalIdScreen() {
   return (
     <Screen barAction={editButton}>
       <MedicalIdHeader record={data.medicalRecord} />
-      {!hasMedicalDetails(data) && !data.isDamaged && (
+      {!hasMedicalDetails(data) && (
         <EmptyState
           icon="clipboard-text-outline"
           title={t('medical.empty')}

@@ -13,12 +13,6 @@ export function useMedicalExport(): () => Promise<void> {
   const dateFormatter = useDateFormatter();
 
   return async () => {
-    if (!store.getState().isLoaded) {
-      return showMessage({
-        title: t('settings.medicalExport.failedTitle'),
-        message: t('backup.save.failures.data_unreadable'),
-      });
-    }
     const data = selectMedicalData(store.getData());
     if (!hasMedicalDetails(data)) {
       return showMessage({

@@ -10,7 +10,7 @@ export function SosStatusScreen() {
   const navigation = useNavigation();
   const event = useStoredData(getCurrentEvent);
 
-  // An event that began while storage was unreadable is replaced when the data loads.
+  // A late load discards an event that was stopped or had expired while storage was unreadable.
   if (event === undefined) {
     return <Screen title={t('sos.headline.ended')} subtitle={t('sos.status.holdAgain')} />;
   }

@@ -6,6 +6,7 @@ import { Paragraph } from '../../components/Paragraph';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScrollArea } from '../../components/ScrollArea';
 import { useDialogs } from '../../hooks/useDialogs';
+import { useIsDataLoaded } from '../../hooks/useIsDataLoaded';
 import { useRegion } from '../../hooks/useRegion';
 import { useServices } from '../../hooks/useServices';
 import {
@@ -34,7 +35,9 @@ export function SosStatusView({ event, onBack, onOpenMedicalId }: SosStatusViewP
   const { sos } = useServices();
   const { requestConfirmation } = useDialogs();
   const number = getEmergencyNumber(useRegion());
+  const isLoaded = useIsDataLoaded();
   const isEmergencyOnly = !event.isTest && !hasRecipients(event);
+  const canStop = (hasRecipients(event) || !isLoaded) && !event.isStopped;
 
   async function confirmSafe(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -73,7 +76,7 @@ export function SosStatusView({ event, onBack, onOpenMedicalId }: SosStatusViewP
       </ButtonRow>
       <ButtonRow>
         <BigButton label={t('common.back')} icon="arrow-left" onPress={onBack} />
-        {hasRecipients(event) && !event.isStopped && <BigButton {...stopProps} />}
+        {canStop && <BigButton {...stopProps} />}
       </ButtonRow>
     </>
   );

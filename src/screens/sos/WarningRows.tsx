@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { StatusRow } from '../../components/StatusRow';
 import { useDeviceStatus } from '../../hooks/useDeviceStatus';
+import { useIsDataLoaded } from '../../hooks/useIsDataLoaded';
 import { useOpenSystemSettings } from '../../hooks/useOpenSystemSettings';
 import { useServices } from '../../hooks/useServices';
 import { listSosWarnings } from '../../services/sos/statusWarnings';
@@ -13,9 +14,11 @@ export function WarningRows({ event }: { event: SosEvent }) {
   const openSystemSettings = useOpenSystemSettings();
   const deviceStatus = useDeviceStatus(status => status);
   const hasUnsavedChanges = useStore(useServices().store, state => state.hasUnsavedChanges);
+  const isLoaded = useIsDataLoaded();
   const warnings = [
+    ...(isLoaded ? [] : (['unloaded'] as const)),
     ...listSosWarnings(event, deviceStatus),
-    ...(hasUnsavedChanges ? (['unsaved'] as const) : []),
+    ...(isLoaded && hasUnsavedChanges ? (['unsaved'] as const) : []),
   ];
   const airplaneModeAction = {
     label: t('sos.warnings.turnOff'),

@@ -1,4 +1,5 @@
 import { useCallback, useEffect } from 'react';
+import { Keyboard } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { useSosStatusRequest } from '../../hooks/useSosStatusRequest';
 import { isSosRunning } from '../../services/sos/eventQueries';
@@ -10,7 +11,9 @@ export function useSosNavigation(navigationRef: NavigationRef): void {
 
   const showStatus = useCallback(() => {
     if (navigationRef.isReady()) {
-      navigationRef.navigate('SosStatus', undefined, { pop: true });
+      Keyboard.dismiss();
+      // A push, because a form with changes would block a pop to an earlier status screen.
+      navigationRef.navigate('SosStatus');
     }
   }, [navigationRef]);
 

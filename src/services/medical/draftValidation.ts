@@ -30,7 +30,7 @@ export interface MedicalErrors {
 }
 
 export interface MedicalValues {
-  record: Omit<MedicalRecord, 'updatedAt'>;
+  record: Omit<MedicalRecord, 'updatedAt' | 'isDamaged'>;
   medications: Medication[];
 }
 

@@ -24,7 +24,7 @@ export type ItemFieldName = (typeof ITEM_FIELD_NAMES)[number];
  */
 export interface MedicalDraft
   extends
-    Omit<MedicalRecord, MedicalListName | 'dateOfBirth' | 'updatedAt'>,
+    Omit<MedicalRecord, MedicalListName | 'dateOfBirth' | 'updatedAt' | 'isDamaged'>,
     Record<MedicalListName, DraftItem[]> {
   dateOfBirth: DateOfBirthInput;
 }

@@ -63,13 +63,10 @@ export type MedicalData = ReturnType<typeof selectMedicalData>;
 /** Selects everything that the sections depend on, for shallow comparison. */
 export function selectMedicalData(data: StoredData) {
   const { medicalRecord, medications, sosRecipients, contacts, trustedRequesters } = data;
-  const isDamaged = data.quarantine.some(
-    ({ tableName, isAcknowledged }) =>
-      !isAcknowledged && (tableName === 'medicalRecord' || tableName === 'medications'),
-  );
-  return { medicalRecord, medications, sosRecipients, contacts, trustedRequesters, isDamaged };
+  return { medicalRecord, medications, sosRecipients, contacts, trustedRequesters };
 }
 
+/** A damaged record counts, because it must never read as "No details entered". */
 export function hasMedicalDetails({
   medicalRecord,
   medications,
@@ -146,7 +143,7 @@ export function buildMedicalSections(
   const hasAllergies = data.medicalRecord.allergies.length > 0;
   const entriesById = {
     ...(hasMedicalDetails(data) ? listRecordEntries(data, formatting) : {}),
-    damageWarning: toEntries(data.isDamaged ? t('medical.damageWarning') : null),
+    damageWarning: toEntries(data.medicalRecord.isDamaged ? t('medical.damageWarning') : null),
     emergencyContacts: listEmergencyContacts(data, region),
   };
   return SECTION_IDS.flatMap(id => {

@@ -56,7 +56,7 @@ export function buildLockScreenContent(
   return {
     notification: { title: t('medical.title'), body: t('medical.lockScreen.notificationBody') },
     title: t('medical.title'),
-    sections: hasMedicalDetails(data) || data.isDamaged ? sections : [emptySection, ...sections],
+    sections: hasMedicalDetails(data) ? sections : [emptySection, ...sections],
     closeLabel: t('medical.lockScreen.close'),
   };
 }

@@ -3,7 +3,7 @@ import type { MedicalValues } from './draftValidation';
 
 export function saveMedicalRecord(values: MedicalValues, updatedAt: number): DataUpdate {
   return () => ({
-    medicalRecord: { ...values.record, updatedAt },
+    medicalRecord: { ...values.record, updatedAt, isDamaged: false },
     medications: values.medications,
   });
 }

@@ -134,6 +134,13 @@ export function isCountingDown(data: Pick<StoredData, 'sosEvents'>): boolean {
   return getCurrentEvent(data)?.ladder.phase === 'countdown';
 }
 
+/** Returns the current event if it is a real SOS with recipients, and has nothing left to do. */
+export function getEndedEvent(data: Pick<StoredData, 'sosEvents'>): SosEvent | undefined {
+  const event = getCurrentEvent(data);
+  const isReal = event !== undefined && !event.isTest && hasRecipients(event);
+  return isReal && getSosActivity(event) === 'idle' ? event : undefined;
+}
+
 export function isSosRunning(data: Pick<StoredData, 'sosEvents'>): boolean {
   return getSosActivity(getCurrentEvent(data)) === 'running';
 }

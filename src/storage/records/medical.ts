@@ -39,6 +39,8 @@ export const medicalRecordSchema = z.object({
   homeAddress: multilineSchema,
   advanceDirective: multilineSchema,
   updatedAt: timestampSchema.nullable(),
+  /** A field or a medication was quarantined, and the record has not been saved since. */
+  isDamaged: z.boolean(),
 });
 
 export type MedicalRecord = z.infer<typeof medicalRecordSchema>;
@@ -59,6 +61,7 @@ export const EMPTY_MEDICAL_RECORD: MedicalRecord = {
   homeAddress: '',
   advanceDirective: '',
   updatedAt: null,
+  isDamaged: false,
 };
 
 export const medicationSchema = z.object({

@@ -68,6 +68,20 @@ async function openFilledHistory(context: SceneContext): Promise<void> {
 
 export const sosScenes: Scene[] = [
   {
+    name: 'sos-storage-unreadable',
+    setup: { state: { isStorageReadFailing: true } },
+    open: openStatus,
+  },
+  {
+    name: 'sos-ended-pill',
+    setup: { data: { sosSettings: { mode: 'sms' } } },
+    async open(context) {
+      await startSos(context);
+      await tapButtons(context, context.t('common.back'));
+      await expect(getButton(context, context.t('safety.pills.sosEnded'))).toBeVisible();
+    },
+  },
+  {
     name: 'sos-hold',
     async open(context) {
       await suspendTimers(context);
