@@ -43,7 +43,6 @@ export const LICENSES: License[] = [
       'React Native Contacts': 'React Native Contacts contributors',
       'React Native Device Info': 'Rebecca Hughes',
       'React Native Paper': 'Callstack',
-      'React Native SVG': 'Horcrux',
       'React Native UUID': 'Eugene Hauptmann',
       'React Native Vector Icons': 'Joel Arvidsson',
       'React Navigation': 'React Navigation Contributors',
