@@ -1,7 +1,13 @@
+const { version: runtimeVersion } = require('@babel/runtime/package.json');
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: ['react-native-worklets/plugin'],
   env: {
-    production: { plugins: ['react-native-paper/babel'] },
+    production: {
+      // Without the version, Babel copies its newer helpers into every module that uses one.
+      presets: [['module:@react-native/babel-preset', { enableBabelRuntime: runtimeVersion }]],
+      plugins: ['react-native-paper/babel'],
+    },
   },
 };
