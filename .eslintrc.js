@@ -1,4 +1,4 @@
-const DEV_DIRECTORIES = ['dev', 'test'];
+const DEV_DIRECTORIES = ['bench', 'dev', 'test'];
 
 const NATIVE_ONLY_PACKAGES = [
   '@react-native-async-storage/async-storage',
@@ -80,7 +80,7 @@ module.exports = {
       },
     },
     {
-      files: ['*.mjs'],
+      files: ['*.mjs', '*.mts'],
       env: { node: true, es2022: true },
       parserOptions: { ecmaVersion: 'latest', sourceType: 'module' },
     },
