@@ -1,5 +1,6 @@
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
+import { TARGET_SIZES } from '../constants/touch';
 import { useScrollPager } from '../hooks/useScrollPager';
 import { useTheme } from '../hooks/useTheme';
 import { PagedArea } from './PagedArea';
@@ -8,17 +9,32 @@ import { ScrollGestureArea } from './ScrollGestureArea';
 /** In viewport heights: the visible rows, and half a viewport above and below. */
 const WINDOW_SIZE = 2;
 
+/** The least height that a title, the Up and Down buttons and the bottom bar take from the rows. */
+const MIN_FRAME_HEIGHT = 3 * TARGET_SIZES.minimum;
+
 export interface PagedListProps<Item> {
   items: readonly Item[];
   getKey(item: Item, index: number): string;
   /** Memoise it, so that rows render only when their item changes. */
-  renderItem(item: Item, index: number): ReactElement;
+  renderItem(item: Item): ReactElement;
   /** The smallest height of a row, which sets how many rows the first render mounts. */
   minRowHeight: number;
+  /** The height of any further pinned controls. */
+  reservedHeight?: number;
   header?: ReactElement;
   emptyState?: ReactElement;
   /** The list returns to its top when this changes. */
   scrollResetKey?: string;
+}
+
+type ListRowProps<Item> = Pick<PagedListProps<Item>, 'renderItem'> & { item: Item };
+
+/** `FlatList` renders every mounted cell again whenever it renders. */
+function ListRow<Item>({ item, renderItem }: ListRowProps<Item>) {
+  return useMemo(
+    () => <ScrollGestureArea>{renderItem(item)}</ScrollGestureArea>,
+    [item, renderItem],
+  );
 }
 
 /** A virtualised list with Up and Down buttons. */
@@ -27,19 +43,19 @@ export function PagedList<Item>({
   getKey,
   renderItem,
   minRowHeight,
+  reservedHeight = 0,
   header,
   emptyState,
   scrollResetKey,
 }: PagedListProps<Item>) {
   const { viewport } = useTheme();
+  const rowAreaHeight = viewport.height - MIN_FRAME_HEIGHT - reservedHeight;
   const listRef = useRef<FlatList<Item>>(null);
   const pager = useScrollPager((offset, animated) =>
     listRef.current?.scrollToOffset({ offset, animated }),
   );
   const renderRow = useCallback(
-    ({ item, index }: ListRenderItemInfo<Item>) => (
-      <ScrollGestureArea>{renderItem(item, index)}</ScrollGestureArea>
-    ),
+    ({ item }: ListRenderItemInfo<Item>) => <ListRow item={item} renderItem={renderItem} />,
     [renderItem],
   );
 
@@ -54,7 +70,7 @@ export function PagedList<Item>({
         data={items}
         keyExtractor={getKey}
         renderItem={renderRow}
-        initialNumToRender={Math.ceil(viewport.height / minRowHeight)}
+        initialNumToRender={Math.max(1, Math.ceil(rowAreaHeight / minRowHeight))}
         windowSize={WINDOW_SIZE}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}

@@ -1,14 +1,19 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { TARGET_SIZES } from '../constants/touch';
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
-import { createSearchFilter } from '../utils/search';
+import { useServices } from '../hooks/useServices';
+import { createSearchIndex } from '../utils/search';
 import { EmptyState } from './EmptyState';
 import { PagedList, type PagedListProps } from './PagedList';
 import { PinnedArea } from './PinnedArea';
 import { ScreenFrame, type ScreenControlProps } from './ScreenFrame';
 import { ScreenTitle } from './ScreenTitle';
 import { TextBox } from './TextBox';
+
+/** After the list's first paint, and before a finger can reach the keyboard. */
+const INDEXING_DELAY_MS = 300;
 
 interface SearchScreenProps<Item>
   extends
@@ -33,13 +38,16 @@ export function SearchScreen<Item>({
   ...controlProps
 }: SearchScreenProps<Item>) {
   const { t } = useTranslation();
+  const { clock } = useServices().device;
   const isKeyboardOpen = useKeyboardHeight() > 0;
   const [query, setQuery] = useState('');
-  const filterItems = useMemo(
-    () => createSearchFilter(items, getSearchText),
+  const searchIndex = useMemo(
+    () => createSearchIndex(items, getSearchText),
     [items, getSearchText],
   );
-  const matchingItems = useMemo(() => filterItems(query), [filterItems, query]);
+  const matchingItems = useMemo(() => searchIndex.filterItems(query), [searchIndex, query]);
+
+  useEffect(() => clock.startTimer(INDEXING_DELAY_MS, searchIndex.buildKeys), [clock, searchIndex]);
 
   const noMatchState = (
     <EmptyState
@@ -70,6 +78,7 @@ export function SearchScreen<Item>({
         renderItem={renderItem}
         minRowHeight={minRowHeight}
         emptyState={items.length === 0 ? emptyState : noMatchState}
+        reservedHeight={TARGET_SIZES.regular}
         scrollResetKey={query}
       />
     </ScreenFrame>

@@ -1,18 +1,27 @@
 import { toSearchKey } from './text';
 
-/** Returns a filter for the items whose text contains every word of a query. */
-export function createSearchFilter<Item>(
+export function createSearchIndex<Item>(
   items: readonly Item[],
   getSearchText: (item: Item) => string,
-): (query: string) => readonly Item[] {
+) {
   let searchKeys: string[] | undefined;
-  return query => {
+
+  /** Only the first call does any work. */
+  function buildKeys(): string[] {
+    searchKeys ??= items.map(item => toSearchKey(getSearchText(item)));
+    return searchKeys;
+  }
+
+  /** Returns the items whose text contains every word of `query`. */
+  function filterItems(query: string): readonly Item[] {
     const queryKey = toSearchKey(query);
     if (queryKey === '') {
       return items;
     }
     const words = queryKey.split(' ');
-    searchKeys ??= items.map(item => toSearchKey(getSearchText(item)));
-    return items.filter((_item, index) => words.every(word => searchKeys?.[index]?.includes(word)));
-  };
+    const keys = buildKeys();
+    return items.filter((_item, index) => words.every(word => keys[index]?.includes(word)));
+  }
+
+  return { buildKeys, filterItems };
 }

@@ -2,6 +2,8 @@
 const INVISIBLE_CHARACTERS =
   /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 
+const SINGLE_SPACED_ASCII = /^[!-~]+(?: [!-~]+)*$/;
+
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 
 /** Lower-case letters that NFKD does not decompose into a base letter and an accent. */
@@ -31,6 +33,10 @@ export function normalizeLine(text: string): string {
 
 /** Maps strings that differ only in case, accents, width or spacing to the same key. */
 export function toSearchKey(text: string): string {
+  // Long lists are mostly such text, which needs none of the costly steps below.
+  if (SINGLE_SPACED_ASCII.test(text)) {
+    return text.toLowerCase();
+  }
   return normalizeLine(text)
     .normalize('NFKD')
     .toLowerCase()

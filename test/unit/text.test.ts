@@ -1,4 +1,4 @@
-import { createSearchFilter } from '../../src/utils/search';
+import { createSearchIndex } from '../../src/utils/search';
 import { countSmsParts } from '../../src/utils/smsParts';
 import { normalizeLine } from '../../src/utils/text';
 
@@ -13,8 +13,11 @@ describe('normalizeLine', () => {
   });
 });
 
-describe('createSearchFilter', () => {
-  const filterNames = createSearchFilter(['Öffi', 'Ça va', 'Straße', 'Søren Łuk', 'İzmir'], String);
+describe('createSearchIndex', () => {
+  const { filterItems: filterNames } = createSearchIndex(
+    ['Öffi', 'Ça va', 'Straße', 'Søren Łuk', 'İzmir'],
+    String,
+  );
 
   it.each([
     ['OFF', 'Öffi'],

@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import { BigButton } from '../../components/BigButton';
+import { DeferredContent } from '../../components/DeferredContent';
 import { ErrorText } from '../../components/ErrorText';
 import { FormScreen } from '../../components/FormScreen';
 import { NameField } from '../../components/NameField';
@@ -63,36 +64,38 @@ export function ContactForm({ editor, isImportDenied, onStartImport }: ContactFo
         value={draft.isSosRecipient}
         onChange={isSosRecipient => updateDraft({ isSosRecipient })}
       />
-      <PhotoField photoUri={draft.photoUri} onChange={photoUri => updateDraft({ photoUri })} />
-      <TextField
-        label={t('contacts.editor.email')}
-        value={draft.email}
-        error={errors.email && t(`contacts.emailErrors.${errors.email}`)}
-        onChangeText={email => updateDraft({ email })}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-      <TileMap
-        contact={{
-          ...initialContact,
-          name: normalizeLine(draft.name) || t('contacts.tiles.newPerson'),
-          photoUri: draft.photoUri,
-          tilePosition: draft.tilePosition,
-        }}
-        vacatedPosition={initialContact.tilePosition}
-        onChange={tilePosition => updateDraft({ tilePosition })}
-      />
-      {!isNew && (
-        <BigButton
-          label={t('contacts.editor.delete')}
-          icon="delete"
-          variant="danger"
-          size="minimum"
-          onPress={editor.confirmDeletion}
-          style={styles.deleteButton}
+      <DeferredContent>
+        <PhotoField photoUri={draft.photoUri} onChange={photoUri => updateDraft({ photoUri })} />
+        <TextField
+          label={t('contacts.editor.email')}
+          value={draft.email}
+          error={errors.email && t(`contacts.emailErrors.${errors.email}`)}
+          onChangeText={email => updateDraft({ email })}
+          inputMode="email"
+          autoCapitalize="none"
+          autoCorrect={false}
         />
-      )}
+        <TileMap
+          contact={{
+            ...initialContact,
+            name: normalizeLine(draft.name) || t('contacts.tiles.newPerson'),
+            photoUri: draft.photoUri,
+            tilePosition: draft.tilePosition,
+          }}
+          vacatedPosition={initialContact.tilePosition}
+          onChange={tilePosition => updateDraft({ tilePosition })}
+        />
+        {!isNew && (
+          <BigButton
+            label={t('contacts.editor.delete')}
+            icon="delete"
+            variant="danger"
+            size="minimum"
+            onPress={editor.confirmDeletion}
+            style={styles.deleteButton}
+          />
+        )}
+      </DeferredContent>
     </FormScreen>
   );
 }

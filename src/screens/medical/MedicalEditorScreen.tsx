@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { DeferredContent } from '../../components/DeferredContent';
 import { FormError } from '../../components/FormError';
 import { FormScreen } from '../../components/FormScreen';
 import { PhotoField } from '../../components/photo/PhotoField';
@@ -39,60 +40,62 @@ export function MedicalEditorScreen() {
       />
       <BloodTypeField value={draft.bloodType} onChange={updateDraft} />
 
-      <ListEditor form={form} listName="allergies" />
-      {!draft.allergies.some(hasItemText) && (
-        <SwitchRow
-          title={t('medical.noKnownAllergies')}
-          detail={t('medical.editor.noKnownAllergiesHint')}
-          isOn={draft.hasNoKnownAllergies}
-          onChange={hasNoKnownAllergies => updateDraft({ hasNoKnownAllergies })}
+      <DeferredContent>
+        <ListEditor form={form} listName="allergies" />
+        {!draft.allergies.some(hasItemText) && (
+          <SwitchRow
+            title={t('medical.noKnownAllergies')}
+            detail={t('medical.editor.noKnownAllergiesHint')}
+            isOn={draft.hasNoKnownAllergies}
+            onChange={hasNoKnownAllergies => updateDraft({ hasNoKnownAllergies })}
+          />
+        )}
+        <ListEditor form={form} listName="conditions" />
+        <ListEditor form={form} listName="medications" />
+        <DoctorFields form={form} />
+
+        <SectionHeading>{t('medical.editor.insurance')}</SectionHeading>
+        <MedicalTextField
+          form={form}
+          fieldName="insurer"
+          label={t('medical.sections.insurer')}
+          autoCapitalize="words"
         />
-      )}
-      <ListEditor form={form} listName="conditions" />
-      <ListEditor form={form} listName="medications" />
-      <DoctorFields form={form} />
+        <MedicalTextField
+          form={form}
+          fieldName="policyNumber"
+          label={t('medical.sections.policyNumber')}
+          autoCapitalize="characters"
+        />
 
-      <SectionHeading>{t('medical.editor.insurance')}</SectionHeading>
-      <MedicalTextField
-        form={form}
-        fieldName="insurer"
-        label={t('medical.sections.insurer')}
-        autoCapitalize="words"
-      />
-      <MedicalTextField
-        form={form}
-        fieldName="policyNumber"
-        label={t('medical.sections.policyNumber')}
-        autoCapitalize="characters"
-      />
-
-      <SectionHeading>{t('medical.editor.other')}</SectionHeading>
-      <MedicalTextField
-        form={form}
-        fieldName="advanceDirective"
-        label={t('medical.sections.advanceDirective')}
-        hint={t('medical.editor.directiveHint')}
-        multiline
-      />
-      <MedicalTextField
-        form={form}
-        fieldName="notes"
-        label={t('medical.sections.notes')}
-        hint={t('medical.editor.notesHint', { maximum: MAX_MEDICAL_NOTES_LENGTH })}
-        multiline
-      />
-      <MedicalTextField
-        form={form}
-        fieldName="homeAddress"
-        label={t('medical.sections.homeAddress')}
-        autoCapitalize="words"
-        multiline
-      />
-      <PhotoField
-        photoUri={draft.photoUri}
-        hint={t('medical.editor.photoHint')}
-        onChange={photoUri => updateDraft({ photoUri })}
-      />
+        <SectionHeading>{t('medical.editor.other')}</SectionHeading>
+        <MedicalTextField
+          form={form}
+          fieldName="advanceDirective"
+          label={t('medical.sections.advanceDirective')}
+          hint={t('medical.editor.directiveHint')}
+          multiline
+        />
+        <MedicalTextField
+          form={form}
+          fieldName="notes"
+          label={t('medical.sections.notes')}
+          hint={t('medical.editor.notesHint', { maximum: MAX_MEDICAL_NOTES_LENGTH })}
+          multiline
+        />
+        <MedicalTextField
+          form={form}
+          fieldName="homeAddress"
+          label={t('medical.sections.homeAddress')}
+          autoCapitalize="words"
+          multiline
+        />
+        <PhotoField
+          photoUri={draft.photoUri}
+          hint={t('medical.editor.photoHint')}
+          onChange={photoUri => updateDraft({ photoUri })}
+        />
+      </DeferredContent>
     </FormScreen>
   );
 }

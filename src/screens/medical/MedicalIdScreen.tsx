@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BigButton } from '../../components/BigButton';
+import { DeferredContent } from '../../components/DeferredContent';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { UnreadableDataScreen } from '../../components/UnreadableDataScreen';
@@ -19,6 +20,9 @@ import { MedicalIdHeader } from './MedicalIdHeader';
 import { MedicalSectionCard } from './MedicalSectionCard';
 
 const HEADER_SECTION_IDS: MedicalSectionId[] = ['fullName', 'dateOfBirth'];
+
+/** With the header, about as many as a phone shows without scrolling. */
+const INITIAL_CARD_COUNT = 4;
 
 export function MedicalIdScreen() {
   const { t } = useTranslation();
@@ -43,6 +47,9 @@ export function MedicalIdScreen() {
       onPress={() => navigation.navigate('MedicalEditor')}
     />
   );
+  const cards = sections
+    .filter(section => !HEADER_SECTION_IDS.includes(section.id))
+    .map(section => <MedicalSectionCard key={section.id} section={section} />);
   return (
     <Screen barAction={editButton}>
       <MedicalIdHeader record={data.medicalRecord} />
@@ -53,11 +60,8 @@ export function MedicalIdScreen() {
           message={t('medical.emptyHint')}
         />
       )}
-      {sections
-        .filter(section => !HEADER_SECTION_IDS.includes(section.id))
-        .map(section => (
-          <MedicalSectionCard key={section.id} section={section} />
-        ))}
+      {cards.slice(0, INITIAL_CARD_COUNT)}
+      <DeferredContent>{cards.slice(INITIAL_CARD_COUNT)}</DeferredContent>
     </Screen>
   );
 }

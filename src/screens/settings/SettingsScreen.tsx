@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { DeferredContent } from '../../components/DeferredContent';
 import { Screen } from '../../components/Screen';
 import { GeneralSection } from './GeneralSection';
 import { HomeScreenSection } from './HomeScreenSection';
@@ -12,9 +13,11 @@ export function SettingsScreen() {
     <Screen title={t('settings.title')}>
       <SafetySection />
       <HomeScreenSection />
-      <MedicalIdSection />
-      <ProtectionSection />
-      <GeneralSection />
+      <DeferredContent>
+        <MedicalIdSection />
+        <ProtectionSection />
+        <GeneralSection />
+      </DeferredContent>
     </Screen>
   );
 }
