@@ -4,7 +4,7 @@ import { runCommand, runNodeScript } from './commands.mjs';
 import { listFiles, readText, SOURCE_DIRECTORY } from './files.mjs';
 
 const BYTECODE_TARGET_MB = 4.2;
-const FORBIDDEN_SOURCE_PATTERN = /^(dev|test)\/|node_modules\/(react-native-web|react-dom)\//;
+const FORBIDDEN_SOURCE_PATTERN = /^(bench|dev|test)\/|node_modules\/(react-native-web|react-dom)\//;
 const KEEP_FILE = `${SOURCE_DIRECTORY}/release/res/raw/app_porchlight_keep.xml`;
 const HERMESC_DIRECTORIES = { darwin: 'osx-bin', linux: 'linux64-bin', win32: 'win64-bin' };
 
@@ -23,14 +23,17 @@ function findDuplicateFonts(assetDirectory) {
     .map(resource => `${resource} is not discarded in ${KEEP_FILE}`);
 }
 
+function readHermesFlags() {
+  return JSON.parse(readText('android/app/build.gradle').match(/hermesFlags = (\[.*\])/)[1]);
+}
+
 function compileBytecode(bundleFile) {
   const bytecodeFile = `${bundleFile}.hbc`;
   const hermesc = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORIES[process.platform]}/hermesc`;
   runCommand(hermesc, [
     '-w',
-    '-O',
     '-emit-binary',
-    '-output-source-map',
+    ...readHermesFlags(),
     `-out=${bytecodeFile}`,
     bundleFile,
   ]);
