@@ -6,6 +6,7 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.ts'],
   // With a cold cache, the first render of a suite also transforms React Native's lazy modules.
   testTimeout: 180000,
   transformIgnorePatterns: [

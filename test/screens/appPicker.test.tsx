@@ -1,28 +1,22 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { PhonePatch } from '../../dev/phone/PhoneConfig';
 import { createApp, createAppSlots } from '../../dev/presets/apps';
-import { NO_PIN_SETTINGS } from '../../dev/presets/samplePin';
 import type { AppSlot } from '../../src/storage/records/appSlot';
+import { removeSetupPin } from '../support/phoneSetups';
 import { renderApp } from '../support/renderApp';
+import { fillFields, getButton } from '../support/screenQueries';
 
 const ACCENTED_APPS = ['Zoom', 'Öffi', 'Ça va'].map(createApp);
 
-// FlatList renders batches from a JS timer, which would fire outside `act`.
-jest.useFakeTimers();
-
-function getButton(name: string) {
-  return screen.getByRole('button', { name });
-}
-
 async function openPicker(state: PhonePatch = {}, appSlots: AppSlot[] = []) {
-  const phone = await renderApp({ data: { appSlots, settings: NO_PIN_SETTINGS }, state });
-  await phone.tap(getButton('Tap to add an app, Home slot 5'));
+  const phone = await renderApp(removeSetupPin({ data: { appSlots }, state }));
+  await phone.tapButtons('Tap to add an app, Home slot 5');
   return phone;
 }
 
 test('an empty slot asks for the PIN', async () => {
   const phone = await renderApp({ data: { appSlots: [] } });
-  await phone.tap(getButton('Tap to add an app, Home slot 1'));
+  await phone.tapButtons('Tap to add an app, Home slot 1');
   expect(screen.getByText(phone.getServices().i18n.t('pin.promptTitle'))).toBeOnTheScreen();
 });
 
@@ -31,14 +25,14 @@ test.each([
   [' ca  va ', 'Ça va'],
 ])('the search %j finds only %s', async (query, expectedLabel) => {
   await openPicker({ apps: ACCENTED_APPS });
-  fireEvent.changeText(screen.getByLabelText('Search'), query);
+  fillFields({ Search: query });
   expect(getButton(expectedLabel)).toBeOnTheScreen();
   expect(screen.queryByText('Zoom')).toBeNull();
 });
 
 test('a search with no match says so', async () => {
   await openPicker();
-  fireEvent.changeText(screen.getByLabelText('Search'), 'xyz');
+  fillFields({ Search: 'xyz' });
   expect(screen.getByText('Nothing found')).toBeOnTheScreen();
 });
 
@@ -58,8 +52,7 @@ test.each(['Phone', 'Contacts'])('%s opens its own activity of a shared package'
     label: name,
   }));
   const phone = await openPicker({ apps });
-  await phone.tap(getButton(label));
-  await phone.tap(getButton(label));
+  await phone.tapButtons(label, label);
   expect(phone.getSurface()).toMatchObject({ kind: 'app', activityName: `${label}Activity` });
 });
 
@@ -80,12 +73,12 @@ test('an app installed while the picker is open appears', async () => {
 test('Retry lists the apps after a failed scan', async () => {
   const phone = await openPicker({ isAppScanFailing: true });
   await phone.set({ isAppScanFailing: false });
-  await phone.tap(getButton('Retry'));
+  await phone.tapButtons('Retry');
   expect(getButton('Bank')).toBeOnTheScreen();
 });
 
 test('a failed write is shown', async () => {
   const phone = await openPicker({ isStorageWriteFailing: true });
-  await phone.tap(getButton('Bank'));
+  await phone.tapButtons('Bank');
   expect(screen.getByText('That was not saved')).toBeOnTheScreen();
 });

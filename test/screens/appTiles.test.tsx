@@ -2,16 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { createApp, createAppSlots, SAMPLE_APPS } from '../../dev/presets/apps';
 import { SECOND_MS } from '../../src/constants/time';
 import { renderApp, type RenderedPhone } from '../support/renderApp';
+import { getButton } from '../support/screenQueries';
 
 const RADIO = createApp('Radio');
 const APPS_WITHOUT_RADIO = SAMPLE_APPS.filter(app => app.packageName !== RADIO.packageName);
-
-// FlatList renders batches from a JS timer, which would fire outside `act`.
-jest.useFakeTimers();
-
-function getButton(name: string) {
-  return screen.getByRole('button', { name });
-}
 
 function getStoredLabels(phone: RenderedPhone): string[] {
   return phone.getStoredData().appSlots.map(slot => slot.label);
@@ -22,14 +16,13 @@ test('a dock app opens while the scan is still running', async () => {
   await phone.kill();
   await phone.injectFault({ method: 'launcher.listApps', effect: 'hang' });
   await phone.openApp();
-  await phone.tap(getButton('Radio'));
+  await phone.tapButtons('Radio');
   expect(phone.getSurface()).toMatchObject({ kind: 'app', label: 'Radio' });
 });
 
 test('an app on More Apps opens without the PIN', async () => {
   const phone = await renderApp();
-  await phone.tap(getButton('More Apps'));
-  await phone.tap(getButton('Books'));
+  await phone.tapButtons('More Apps', 'Books');
   expect(phone.getSurface()).toMatchObject({ kind: 'app', label: 'Books' });
 });
 
@@ -48,7 +41,7 @@ describe('an uninstalled app', () => {
 
   test('is cleared on a tap', async () => {
     const phone = await renderApp({ state: { apps: APPS_WITHOUT_RADIO } });
-    await phone.tap(getButton('App removed: Radio'));
+    await phone.tapButtons('App removed: Radio');
     expect(getStoredLabels(phone)).not.toContain('Radio');
     expect(getButton('Tap to add an app, Home slot 4')).toBeOnTheScreen();
   });
@@ -56,7 +49,7 @@ describe('an uninstalled app', () => {
   test('opens instead if it came back with no change event', async () => {
     const phone = await renderApp({ state: { apps: APPS_WITHOUT_RADIO } });
     phone.system.state.setState({ apps: SAMPLE_APPS });
-    await phone.tap(getButton('App removed: Radio'));
+    await phone.tapButtons('App removed: Radio');
     expect(getStoredLabels(phone)).toContain('Radio');
     expect(phone.getSurface()).toMatchObject({ kind: 'app', label: 'Radio' });
   });
@@ -67,25 +60,24 @@ describe('an app that is unavailable after boot', () => {
 
   test('says why it did not open', async () => {
     const phone = await renderApp(setup);
-    await phone.tap(getButton('Radio'));
+    await phone.tapButtons('Radio');
     expect(screen.getByText('Radio did not open')).toBeOnTheScreen();
     expect(screen.getByText(/may be updating/)).toBeOnTheScreen();
   });
 
   test('keeps its slot through a tap, and opens 3 s later', async () => {
     const phone = await renderApp(setup);
-    await phone.tap(getButton('Radio'));
-    await phone.tap(getButton('OK'));
+    await phone.tapButtons('Radio', 'OK');
     await phone.advanceTime(3 * SECOND_MS);
     await phone.set({ unavailablePackages: [] });
-    await phone.tap(getButton('Radio'));
+    await phone.tapButtons('Radio');
     expect(phone.getSurface()).toMatchObject({ kind: 'app', label: 'Radio' });
   });
 });
 
 test('a slot still opens its app when the whole scan fails', async () => {
   const phone = await renderApp({ state: { isAppScanFailing: true } });
-  await phone.tap(getButton('Radio'));
+  await phone.tapButtons('Radio');
   expect(phone.getSurface()).toMatchObject({ kind: 'app', label: 'Radio' });
 });
 

@@ -4,6 +4,7 @@ import { TOM } from '../../dev/presets/people';
 import { createSamplePreset } from '../../dev/presets/sample';
 import type { Contact } from '../../src/storage/records/contact';
 import { renderApp } from '../support/renderApp';
+import { listButtonNames } from '../support/screenQueries';
 
 async function openContactAction(
   changes: Partial<Contact> = {},
@@ -14,7 +15,7 @@ async function openContactAction(
     contact.id === TOM.id ? { ...contact, ...changes } : contact,
   );
   const phone = await renderApp({ data: { contacts, settings }, state });
-  await phone.tap(screen.getByLabelText(TOM.name));
+  await phone.tapButtons(TOM.name);
   return phone;
 }
 
@@ -26,14 +27,12 @@ test.each([
   [{ phone: null, email: null }, ['Edit', 'Back']],
 ])('a contact with %j has the buttons %j', async (changes, expectedLabels) => {
   await openContactAction(changes);
-  expect(screen.getAllByRole('button').map(({ props }) => props['aria-label'])).toEqual(
-    expectedLabels,
-  );
+  expect(listButtonNames()).toEqual(expectedLabels);
 });
 
 test('Call dials at once, on the chosen SIM and without the speaker', async () => {
   const phone = await openContactAction({}, SIM_PATCHES.dualAskEveryTime, { simSubscriptionId: 2 });
-  await phone.tap(screen.getByLabelText('Call'));
+  await phone.tapButtons('Call');
   expect(phone.getCalls()).toMatchObject([{ to: TOM.phone, subscriptionId: 2, useSpeaker: false }]);
 });
 
@@ -43,7 +42,7 @@ test.each([
 ])('%s, Call opens the dialer as the screen says', async (_description, number, state) => {
   const phone = await openContactAction({ phone: number }, state);
   expect(screen.getByText('Tap Call, then the next green button.')).toBeVisible();
-  await phone.tap(screen.getByLabelText('Call'));
+  await phone.tapButtons('Call');
   expect(phone.log()).toMatchObject([{ kind: 'dialer', to: number }]);
 });
 
@@ -52,7 +51,7 @@ test.each([
   ['Email', 'email', TOM.email],
 ])('%s opens the composer with the recipient', async (label, channel, to) => {
   const phone = await openContactAction();
-  await phone.tap(screen.getByLabelText(label));
+  await phone.tapButtons(label);
   expect(phone.getSurface()).toEqual({ kind: 'composer', channel, to });
 });
 
@@ -62,6 +61,6 @@ test.each([
   ['Email', 'email', 'Email did not open'],
 ])('%s reports a missing %s app', async (label, missingApp, expectedTitle) => {
   const phone = await openContactAction({}, { missingSystemApps: [missingApp] });
-  await phone.tap(screen.getByLabelText(label));
+  await phone.tapButtons(label);
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
 });

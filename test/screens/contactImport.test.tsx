@@ -3,33 +3,29 @@ import { Image } from 'react-native';
 import type { PhonePatch } from '../../dev/phone/PhoneConfig';
 import { generateAddressBook } from '../../dev/presets/large';
 import { ROSA, SAMUEL } from '../../dev/presets/people';
-import { fillFields, openContactEditor } from '../support/contactEditor';
+import { fillFields, listButtonNames } from '../support/screenQueries';
+import { renderContactEditor } from '../support/settingsScreens';
 
 const NO_PEOPLE = { contacts: [], sosRecipients: [], trustedRequesters: [] };
 
 async function openAddressBook(state?: PhonePatch) {
-  const phone = await openContactEditor(null, { data: NO_PEOPLE, state });
+  const phone = await renderContactEditor(null, { data: NO_PEOPLE, state });
 
   async function selectEntry(name: string): Promise<void> {
     fillFields({ Search: name });
-    await phone.tapButton(new RegExp(`^${name}`));
+    await phone.tapButtons(new RegExp(`^${name}`));
   }
 
-  await phone.tapButton('Pick from contacts');
+  await phone.tapButtons('Pick from contacts');
   return { ...phone, selectEntry };
 }
 
 test('the helper chooses among several numbers, with mobile first', async () => {
   const phone = await openAddressBook();
   await phone.selectEntry(ROSA.fullName);
-  expect(screen.getAllByRole('button').map(({ props }) => props['aria-label'])).toEqual([
-    'Mobile, (202) 555-0110',
-    'Home, 202-555-0120',
-    'Back',
-  ]);
+  expect(listButtonNames()).toEqual(['Mobile, (202) 555-0110', 'Home, 202-555-0120', 'Back']);
 
-  await phone.tapButton(/^Home,/);
-  await phone.tapButton('Save');
+  await phone.tapButtons(/^Home,/, 'Save');
   expect(phone.findStoredContact(ROSA.fullName)).toMatchObject({
     phone: '+12025550120',
     email: ROSA.email,
@@ -39,7 +35,7 @@ test('the helper chooses among several numbers, with mobile first', async () => 
 test('an imported photo still shows after the permission is revoked and the app restarts', async () => {
   const phone = await openAddressBook();
   await phone.selectEntry(SAMUEL.fullName);
-  await phone.tapButton('Save');
+  await phone.tapButtons('Save');
   await phone.set({ permissions: { contacts: false } });
   await phone.openApp();
 
@@ -51,9 +47,9 @@ test('an imported photo still shows after the permission is revoked and the app 
 test('a second import does not keep the photo of the first', async () => {
   const phone = await openAddressBook();
   await phone.selectEntry(SAMUEL.fullName);
-  await phone.tapButton('Pick from contacts');
+  await phone.tapButtons('Pick from contacts');
   await phone.selectEntry('Corner Pharmacy');
-  await phone.tapButton('Save');
+  await phone.tapButtons('Save');
   expect(phone.findStoredContact('Corner Pharmacy').photoUri).toBeNull();
 });
 
@@ -62,7 +58,7 @@ test('a photo that cannot be copied is reported, and the rest is imported', asyn
   await phone.injectFault({ method: 'photos.importImage', effect: 'reject' });
   await phone.selectEntry(SAMUEL.fullName);
   expect(screen.getByText('The photo was not copied')).toBeOnTheScreen();
-  await phone.tapButton('OK');
+  await phone.tapButtons('OK');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue(SAMUEL.fullName);
 });
 
@@ -85,10 +81,7 @@ test('a long name and an unusable number are shown whole, for correction', async
 test.each(['alvarez', '5550120'])('the search %j finds Rosa Álvarez only', async query => {
   await openAddressBook();
   fillFields({ Search: query });
-  expect(screen.getAllByRole('button').map(({ props }) => props['aria-label'])).toEqual([
-    'Rosa Álvarez, 2 numbers',
-    'Back',
-  ]);
+  expect(listButtonNames()).toEqual(['Rosa Álvarez, 2 numbers', 'Back']);
 });
 
 test('5,000 entries mount about one screen of rows', async () => {
@@ -99,18 +92,17 @@ test('5,000 entries mount about one screen of rows', async () => {
 });
 
 test('the Back key returns from the address book to the draft', async () => {
-  const phone = await openContactEditor(null);
+  const phone = await renderContactEditor(null);
   fillFields({ Name: 'Rosa' });
-  await phone.tapButton('Pick from contacts');
+  await phone.tapButtons('Pick from contacts');
   await phone.pressBack();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Rosa');
 });
 
 test('a failed read can be retried', async () => {
-  const phone = await openContactEditor(null);
+  const phone = await renderContactEditor(null);
   await phone.injectFault({ method: 'addressBook.listEntries', effect: 'reject', callCount: 1 });
-  await phone.tapButton('Pick from contacts');
-  await phone.tapButton('Retry');
+  await phone.tapButtons('Pick from contacts', 'Retry');
   expect(screen.getByText('Corner Pharmacy')).toBeOnTheScreen();
 });
 
@@ -120,6 +112,6 @@ test('a denied permission leaves manual entry', async () => {
   expect(screen.getByText(/Type the details below instead/)).toBeOnTheScreen();
 
   fillFields({ Name: 'Rosa', 'Phone number': ROSA.phone });
-  await phone.tapButton('Save');
+  await phone.tapButtons('Save');
   expect(phone.findStoredContact('Rosa').phone).toBe(ROSA.phone);
 });

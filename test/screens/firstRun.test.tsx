@@ -4,10 +4,7 @@ import { en } from '../../src/i18n/en';
 import { FIRST_RUN_STEPS, type FirstRunStep } from '../../src/services/firstRun';
 import { BACKUP_FIXTURE_TEXT } from '../support/backupFixture';
 import { renderApp } from '../support/renderApp';
-
-function getButton(name: string) {
-  return screen.getByRole('button', { name });
-}
+import { getButton } from '../support/screenQueries';
 
 function getShownStep(): FirstRunStep | undefined {
   return FIRST_RUN_STEPS.find(step => screen.queryByText(en.firstRun[step].title) !== null);
@@ -20,8 +17,7 @@ function renderAtStep(firstRunStep: string | null, state: PhonePatch = {}) {
 
 test('it resumes at the same step after a kill', async () => {
   const phone = await renderApp({ preset: 'fresh' });
-  await phone.tap(getButton('Yes'));
-  await phone.tap(getButton('Not now'));
+  await phone.tapButtons('Yes', 'Not now');
   await phone.kill();
   await phone.openApp();
   expect(getShownStep()).toBe('phone');
@@ -34,13 +30,13 @@ test('an unknown stored step starts from the beginning', async () => {
 
 test('permissions that are already granted are skipped', async () => {
   const phone = await renderAtStep(null, { permissions: { contacts: true, phone: true } });
-  await phone.tap(getButton('Yes'));
+  await phone.tapButtons('Yes');
   expect(getShownStep()).toBe('sendSms');
 });
 
 test('a phone that already has the role is not asked about it', async () => {
   const phone = await renderAtStep('sosRecipient', { isDefaultHome: true });
-  await phone.tap(getButton('Not now'));
+  await phone.tapButtons('Not now');
   expect(getButton('More Apps')).toBeOnTheScreen();
 });
 
@@ -55,7 +51,7 @@ test('the Back key returns to the previous unsatisfied step', async () => {
 
 test('allowing SMS also allows receiving, with one dialog', async () => {
   const phone = await renderAtStep('sendSms');
-  await phone.tap(getButton('Allow'));
+  await phone.tapButtons('Allow');
   await phone.answerPrompt('permission', 'allow');
   expect(phone.getState().permissions).toMatchObject({ sendSms: true, receiveSms: true });
   expect(phone.getSurface()).toBeNull();
@@ -64,13 +60,13 @@ test('allowing SMS also allows receiving, with one dialog', async () => {
 describe('a restricted SMS permission', () => {
   test('leads to the settings steps', async () => {
     const phone = await renderAtStep('sendSms', { isSmsRestricted: true });
-    await phone.tap(getButton('Allow'));
+    await phone.tapButtons('Allow');
     expect(screen.getByText(/Allow restricted settings/)).toBeOnTheScreen();
   });
 
   test('is not asked again after leaving those steps', async () => {
     const phone = await renderAtStep('sendSms', { isSmsRestricted: true });
-    await phone.tap(getButton('Allow'));
+    await phone.tapButtons('Allow');
     await phone.pressBack();
     expect(getShownStep()).toBe('location');
   });
@@ -78,7 +74,7 @@ describe('a restricted SMS permission', () => {
 
 test('leaving the person editor without saving returns to its step', async () => {
   const phone = await renderAtStep('sosRecipient');
-  await phone.tap(getButton('Add a person'));
+  await phone.tapButtons('Add a person');
   await phone.pressBack();
   expect(getShownStep()).toBe('sosRecipient');
 });
@@ -86,15 +82,13 @@ test('leaving the person editor without saving returns to its step', async () =>
 test('after a restore, it asks for the permissions but not for an SOS person', async () => {
   const phone = await renderApp({ preset: 'fresh' });
   await phone.answerPrompt('openDocument', BACKUP_FIXTURE_TEXT);
-  for (const name of ['Restore a backup', 'Choose the file', 'Restore', 'OK']) {
-    await phone.tap(getButton(name));
-  }
+  await phone.tapButtons('Restore a backup', 'Choose the file', 'Restore', 'OK');
 
   const shownSteps: FirstRunStep[] = [];
   for (const step of FIRST_RUN_STEPS) {
     if (getShownStep() === step) {
       shownSteps.push(step);
-      await phone.tap(getButton('Not now'));
+      await phone.tapButtons('Not now');
     }
   }
   expect(shownSteps).toEqual([
@@ -109,21 +103,20 @@ test('after a restore, it asks for the permissions but not for an SOS person', a
 
 test('a launcher that cannot pin the shortcut is explained', async () => {
   const phone = await renderAtStep('returnShortcut', { canPinShortcuts: false });
-  await phone.tap(getButton('Add the shortcut'));
+  await phone.tapButtons('Add the shortcut');
   expect(screen.getByText('The shortcut could not be added')).toBeOnTheScreen();
 });
 
 test('failing writes do not prevent reaching Home', async () => {
   const phone = await renderAtStep('returnShortcut', { isStorageWriteFailing: true });
-  await phone.tap(getButton('Not now'));
-  await phone.tap(getButton('Not now'));
+  await phone.tapButtons('Not now', 'Not now');
   expect(getButton('More Apps')).toBeOnTheScreen();
 });
 
 describe('the Home role', () => {
   async function openRoleDialog() {
     const phone = await renderAtStep('defaultHome');
-    await phone.tap(getButton('Set as home screen'));
+    await phone.tapButtons('Set as home screen');
     return phone;
   }
 

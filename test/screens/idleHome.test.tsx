@@ -1,29 +1,24 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { AppActivity } from '../../dev/AppActivity';
 import { SIGNAL_OUTAGE_DELAY_MS } from '../../src/hooks/useHasSignalOutage';
 import { updateSettings } from '../../src/services/settingsUpdates';
-import { createPhone } from '../support/startPhone';
-
-const WINDOW_METRICS = {
-  frame: { x: 0, y: 0, width: 360, height: 800 },
-  insets: { top: 0, right: 0, bottom: 0, left: 0 },
-};
+import { renderApp } from '../support/renderApp';
+import { getButton } from '../support/screenQueries';
 
 /** `onRender` records every commit of the whole app after Home has appeared. */
 async function renderProfiledHome(state = {}) {
-  const phone = createPhone({ state }, { wrapTask: async task => await act(task) });
   const onRender = jest.fn();
-  render(
-    <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
-      <Profiler id="app" onRender={onRender}>
-        <AppActivity system={phone.system} />
-      </Profiler>
-    </SafeAreaProvider>,
+  const phone = await renderApp(
+    { state },
+    {
+      wrapper: ({ children }) => (
+        <Profiler id="app" onRender={onRender}>
+          {children}
+        </Profiler>
+      ),
+    },
   );
-  await phone.openApp();
-  expect(screen.getByRole('button', { name: 'Medical ID' })).toBeOnTheScreen();
+  expect(getButton('Medical ID')).toBeOnTheScreen();
   onRender.mockClear();
   return { phone, onRender };
 }

@@ -1,15 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { ANNA } from '../../dev/presets/people';
 import { LOCATION_FIX_TIMEOUT_MS } from '../../src/constants/limits';
 import { SECOND_MS } from '../../src/constants/time';
 import { renderApp } from '../support/renderApp';
-
-// FlatList renders batches from a JS timer, which would fire outside `act`.
-jest.useFakeTimers();
-
-function getButton(name: string) {
-  return screen.getByRole('button', { name });
-}
+import { getButton } from '../support/screenQueries';
 
 test('Back on Home does nothing while the app is the default home', async () => {
   const phone = await renderApp();
@@ -26,7 +20,7 @@ test('Back on Home leaves the app while it is not the default home', async () =>
 
 test('the Home key returns from More Apps to Home', async () => {
   const phone = await renderApp();
-  await phone.tap(getButton('More Apps'));
+  await phone.tapButtons('More Apps');
   await phone.pressHome();
   expect(getButton('Switch Home')).toBeOnTheScreen();
 });

@@ -3,10 +3,11 @@ import { DAVID, DOCTOR } from '../../dev/presets/people';
 import { MINUTE_MS } from '../../src/constants/time';
 import { EMPTY_MEDICAL_RECORD } from '../../src/storage/records/medical';
 import { renderApp } from '../support/renderApp';
+import { getButton } from '../support/screenQueries';
 
 async function openMedicalId(setup?) {
   const phone = await renderApp(setup);
-  await phone.tap(screen.getByRole('button', { name: 'Medical ID' }));
+  await phone.tapButtons('Medical ID');
   return phone;
 }
 
@@ -31,7 +32,7 @@ test('one tap shows every section without the PIN, allergies first', async () =>
 
 test.each([DAVID, DOCTOR])('a tap calls $name', async person => {
   const phone = await openMedicalId();
-  await phone.tap(screen.getByRole('button', { name: `Call ${person.name}` }));
+  await phone.tapButtons(`Call ${person.name}`);
   expect(phone.getCalls()).toMatchObject([{ to: person.phone }]);
 });
 
@@ -53,13 +54,13 @@ test('the age changes at local midnight', async () => {
 test('an empty record still lists the emergency contacts', async () => {
   await openMedicalId({ data: { medicalRecord: EMPTY_MEDICAL_RECORD, medications: [] } });
   expect(screen.getByText('No details entered')).toBeVisible();
-  expect(screen.getByRole('button', { name: 'Call Anna' })).toBeVisible();
+  expect(getButton('Call Anna')).toBeVisible();
 });
 
 test('unreadable storage offers a retry instead of an empty record', async () => {
   const phone = await openMedicalId({ state: { isStorageReadFailing: true } });
   expect(screen.queryByText('No details entered')).toBeNull();
   await phone.set({ isStorageReadFailing: false });
-  await phone.tap(screen.getByRole('button', { name: 'Retry' }));
+  await phone.tapButtons('Retry');
   expect(screen.getByText('Penicillin')).toBeVisible();
 });

@@ -1,10 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { ANNA } from '../../dev/presets/people';
 import { NO_PIN_SETTINGS, SAMPLE_PIN } from '../../dev/presets/samplePin';
 import { SETUP_IDLE_TIMEOUT_MS } from '../../src/constants/pin';
 import { HomeScreen } from '../../src/screens/home/HomeScreen';
 import { ROUTES } from '../../src/screens/navigation/routes';
+import { NO_PIN_SETUP } from '../support/phoneSetups';
 import { renderApp, type RenderedPhone } from '../support/renderApp';
+import { fillFields } from '../support/screenQueries';
 
 /** Listed explicitly, so that a new route fails this test unless it requires the PIN. */
 const PUBLIC_ROUTE_PARAMS = {
@@ -32,12 +34,6 @@ async function openRoute(name: string, params?: object): Promise<void> {
   await act(async () => navigation.navigate(name, params));
 }
 
-async function enterPin(phone: RenderedPhone, pin: string): Promise<void> {
-  for (const label of [...pin, 'OK']) {
-    await phone.tap(screen.getByLabelText(label));
-  }
-}
-
 function isPromptShown(): boolean {
   return screen.queryByText('Enter the PIN') !== null;
 }
@@ -59,7 +55,7 @@ it.each(Object.entries(PUBLIC_ROUTE_PARAMS))('%s opens without the PIN', async (
 it('locks again on reaching Home', async () => {
   const phone = await renderApp();
   await openRoute('PinSettings');
-  await enterPin(phone, SAMPLE_PIN);
+  await phone.enterPin(SAMPLE_PIN);
   expect(isPromptShown()).toBe(false);
   await phone.pressBack();
   await openRoute('PinSettings');
@@ -69,19 +65,19 @@ it('locks again on reaching Home', async () => {
 it("keeps a form's draft through an idle relock", async () => {
   const phone = await renderApp();
   await openRoute('ContactEditor', {});
-  await enterPin(phone, SAMPLE_PIN);
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Rosa');
+  await phone.enterPin(SAMPLE_PIN);
+  fillFields({ Name: 'Rosa' });
   await phone.advanceTime(SETUP_IDLE_TIMEOUT_MS);
   expect(screen.queryByDisplayValue('Rosa')).toBeNull();
-  await enterPin(phone, SAMPLE_PIN);
+  await phone.enterPin(SAMPLE_PIN);
   expect(screen.getByDisplayValue('Rosa')).toBeVisible();
 });
 
 it("closes a setup screen's dialog on a relock", async () => {
   const phone = await renderApp();
   await openRoute('PinSettings');
-  await enterPin(phone, SAMPLE_PIN);
-  await phone.tap(screen.getByLabelText('Remove PIN'));
+  await phone.enterPin(SAMPLE_PIN);
+  await phone.tapButtons('Remove PIN');
   await phone.advanceTime(SETUP_IDLE_TIMEOUT_MS);
   expect(screen.queryByText('Remove the PIN?')).toBeNull();
   expect(phone.getStoredData().settings.pinHash).not.toBeNull();
@@ -90,39 +86,39 @@ it("closes a setup screen's dialog on a relock", async () => {
 it('removes the PIN after a confirmation', async () => {
   const phone = await renderApp();
   await openRoute('PinSettings');
-  await enterPin(phone, SAMPLE_PIN);
-  await phone.tap(screen.getByLabelText('Remove PIN'));
-  await phone.tap(screen.getByLabelText('Remove'));
+  await phone.enterPin(SAMPLE_PIN);
+  await phone.tapButtons('Remove PIN', 'Remove');
   expect(phone.getStoredData().settings).toMatchObject(NO_PIN_SETTINGS);
 });
 
 describe('choosing a PIN', () => {
   async function openPinEditor(): Promise<RenderedPhone> {
-    const phone = await renderApp({ data: { settings: NO_PIN_SETTINGS } });
+    const phone = await renderApp(NO_PIN_SETUP);
     await openRoute('PinEditor');
     return phone;
   }
 
   it('sets it once it is repeated', async () => {
     const phone = await openPinEditor();
-    await enterPin(phone, '112233');
-    await enterPin(phone, '112233');
-    await phone.tap(screen.getByLabelText('OK'));
+    await phone.enterPin('112233');
+    await phone.enterPin('112233');
+    await phone.tapButtons('OK');
     await openRoute('PinSettings');
-    await enterPin(phone, '112233');
+    await phone.enterPin('112233');
     expect(screen.getByText('A PIN is set')).toBeVisible();
   });
 
   it('sets nothing when the repeat differs', async () => {
     const phone = await openPinEditor();
-    await enterPin(phone, '1122');
-    await enterPin(phone, '1123');
+    await phone.enterPin('1122');
+    await phone.enterPin('1123');
     expect(screen.getByText('The two PINs were different. Start again.')).toBeVisible();
     expect(phone.getStoredData().settings.pinHash).toBeNull();
   });
 
   it('refuses three digits with the reason', async () => {
-    await enterPin(await openPinEditor(), '123');
+    const phone = await openPinEditor();
+    await phone.enterPin('123');
     expect(screen.getByText('A PIN has 4 to 6 digits.')).toBeVisible();
   });
 });

@@ -64,14 +64,13 @@ describe('spoken names', () => {
 
   it('include the time and date for the clock', async () => {
     const phone = await renderApp({ data });
-    await phone.tap(screen.getByRole('button', { name: /^It is/ }));
+    await phone.tapButtons(/^It is/);
     expect(listSpokenTexts(phone)).toEqual(['It is 14:25, Thursday January 7']);
   });
 
   it('exclude the digits of the PIN', async () => {
     const phone = await renderApp({ data });
-    await phone.tap(screen.getByRole('button', { name: 'Settings' }));
-    await phone.tap(screen.getByRole('button', { name: '1' }));
+    await phone.tapButtons('Settings', '1');
     expect(listSpokenTexts(phone)).toEqual(['Settings']);
   });
 });

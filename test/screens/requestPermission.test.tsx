@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { SAMPLE_PIN } from '../../dev/presets/samplePin';
 import { FINDING_SETUPS } from '../support/findingSetups';
 import { renderApp } from '../support/renderApp';
-import { renderSafetyCheck } from '../support/renderSafetyCheck';
+import { getButton } from '../support/screenQueries';
+import { renderSafetyCheck } from '../support/settingsScreens';
 
 const BLOCKED_SMS = { ...FINDING_SETUPS.smsDenied.state, blockedPermissions: ['sendSms'] };
 
@@ -11,13 +12,9 @@ const BLOCKED_SUSPENDED_SHARING = {
   state: { ...FINDING_SETUPS.sharingSuspended.state, blockedPermissions: ['notifications'] },
 };
 
-function getButton(name) {
-  return screen.getByRole('button', { name });
-}
-
 async function startRequest(setup) {
   const phone = await renderSafetyCheck(setup);
-  await phone.tap(getButton(/^Fix/));
+  await phone.tapButtons(/^Fix/);
   return phone;
 }
 
@@ -45,7 +42,7 @@ test.each([
   const phone = await startRequest({ state });
 
   expect(screen.getByText(step)).toBeOnTheScreen();
-  await phone.tap(getButton('Open settings'));
+  await phone.tapButtons('Open settings');
 
   expect(phone.getSurface()).toEqual({ kind: 'settings', page });
 });
@@ -60,7 +57,7 @@ test('the restricted settings steps are omitted before Android 15', async () => 
 test('the guide stays open and says so if the permission is still denied', async () => {
   const phone = await startRequest({ state: BLOCKED_SMS });
 
-  await phone.tap(getButton('Open settings'));
+  await phone.tapButtons('Open settings');
   await phone.pressBack();
 
   expect(screen.getByText('Not allowed yet')).toBeOnTheScreen();
@@ -70,7 +67,7 @@ test('a grant in settings resolves the request, so that the next one starts', as
   const phone = await startRequest(BLOCKED_SUSPENDED_SHARING);
   expect(phone.getDeviceCallCount('permissions.request')).toBe(1);
 
-  await phone.tap(getButton('Open settings'));
+  await phone.tapButtons('Open settings');
   await phone.set({ permissions: { notifications: true } });
   await phone.pressBack();
 
@@ -80,8 +77,7 @@ test('a grant in settings resolves the request, so that the next one starts', as
 test('leaving the guide resolves the request, so that it can be repeated', async () => {
   const phone = await startRequest(BLOCKED_SUSPENDED_SHARING);
 
-  await phone.tap(getButton('Back'));
-  await phone.tap(getButton(/^Fix/));
+  await phone.tapButtons('Back', /^Fix/);
 
   expect(screen.getByRole('heading', { name: 'Allow notifications' })).toBeOnTheScreen();
 });
@@ -89,7 +85,7 @@ test('leaving the guide resolves the request, so that it can be repeated', async
 test('the Home key in settings leads to Home, with no further dialog', async () => {
   const phone = await startRequest(BLOCKED_SUSPENDED_SHARING);
 
-  await phone.tap(getButton('Open settings'));
+  await phone.tapButtons('Open settings');
   await phone.set({ permissions: { notifications: true } });
   await phone.pressHome();
 
@@ -108,9 +104,7 @@ test.each([
   ['a settings page', FINDING_SETUPS.locationOff],
 ])('%s does not end the setup session', async (_name, setup) => {
   const phone = await renderApp(setup);
-  for (const name of ['Settings', ...SAMPLE_PIN, 'OK', /^Safety check/, /^Fix/]) {
-    await phone.tap(getButton(name));
-  }
+  await phone.tapButtons('Settings', ...SAMPLE_PIN, 'OK', /^Safety check/, /^Fix/);
   expect(phone.isAppInForeground()).toBe(false);
 
   await phone.pressBack();

@@ -1,13 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { FIRST_SIM, SECOND_SIM, SIM_PATCHES } from '../../dev/phone/PhoneConfig';
 import { en } from '../../src/i18n/en';
 import { FINDING_SETUPS } from '../support/findingSetups';
 import { renderApp } from '../support/renderApp';
-import { renderSafetyCheck } from '../support/renderSafetyCheck';
-
-function getButton(name) {
-  return screen.getByRole('button', { name });
-}
+import { fillFields, getButton } from '../support/screenQueries';
+import { renderSafetyCheck } from '../support/settingsScreens';
 
 function getFixButton(findingName) {
   return getButton(`Fix: ${en.safety.findings[findingName]}`);
@@ -99,7 +96,7 @@ test.each([
   const phone = await renderSafetyCheck(FINDING_SETUPS[findingName]);
 
   await phone.tap(getFixButton(findingName));
-  await phone.tap(getButton('Open settings'));
+  await phone.tapButtons('Open settings');
   await phone.set(patch);
   await phone.pressBack();
 
@@ -136,7 +133,7 @@ test('a cleared finding is announced to the screen reader', async () => {
 test('a Samsung phone gets the steps for its sleeping apps', async () => {
   const phone = await renderSafetyCheck(FINDING_SETUPS.batteryManager);
 
-  await phone.tap(getButton(/^Steps/));
+  await phone.tapButtons(/^Steps/);
 
   expect(screen.getByText(/sleeping apps/)).toBeOnTheScreen();
 });
@@ -147,7 +144,7 @@ test.each(['noRecipients', 'emergencyNumbersOnly'])(
     const phone = await renderSafetyCheck(FINDING_SETUPS[findingName]);
 
     await phone.tap(getFixButton(findingName));
-    await phone.tap(getButton('David'));
+    await phone.tapButtons('David');
 
     expectNoProblems();
     expect(screen.queryByText(en.safety.findings[findingName])).toBeNull();
@@ -160,9 +157,8 @@ test('Fix clears noRecipients through a new contact if there is none', async () 
   });
 
   await phone.tap(getFixButton('noRecipients'));
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Ruth');
-  fireEvent.changeText(screen.getByLabelText('Phone number'), '202 555 0143');
-  await phone.tap(getButton('Save'));
+  fillFields({ Name: 'Ruth', 'Phone number': '202 555 0143' });
+  await phone.tapButtons('Save');
 
   expectNoProblems();
   expect(screen.getByText('Ruth')).toBeOnTheScreen();
@@ -175,7 +171,7 @@ test.each([
   const phone = await renderSafetyCheck(FINDING_SETUPS[findingName]);
 
   await phone.tap(getFixButton(findingName));
-  await phone.tap(screen.getByRole(role, { name }));
+  await phone.tapControl(role, name);
   await phone.pressBack();
 
   expectNoProblems();
@@ -186,7 +182,7 @@ describe('SIM choice', () => {
     const phone = await renderSafetyCheck(FINDING_SETUPS.selectedSimMissing);
 
     await phone.tap(getFixButton('selectedSimMissing'));
-    await phone.tap(screen.getByRole('radio', { name: 'SIM 1: Home' }));
+    await phone.tapControl('radio', 'SIM 1: Home');
 
     expectNoProblems();
     expect(phone.getStoredData().settings.simSubscriptionId).toBe(FIRST_SIM.subscriptionId);
@@ -195,8 +191,8 @@ describe('SIM choice', () => {
   test('a phone with two SIMs stores the chosen one', async () => {
     const phone = await renderSafetyCheck({ state: SIM_PATCHES.dualAskEveryTime });
 
-    await phone.tap(getButton('SIM for texts and calls, Automatic'));
-    await phone.tap(screen.getByRole('radio', { name: 'SIM 2: Work' }));
+    await phone.tapButtons('SIM for texts and calls, Automatic');
+    await phone.tapControl('radio', 'SIM 2: Work');
 
     expect(getButton('SIM for texts and calls, SIM 2: Work')).toBeOnTheScreen();
     expect(phone.getStoredData().settings.simSubscriptionId).toBe(SECOND_SIM.subscriptionId);
@@ -242,7 +238,7 @@ describe('storage', () => {
 
     await phone.tap(getFixButton('damagedRecords'));
     expect(getButton('Medical details')).toBeOnTheScreen();
-    await phone.tap(getButton('I have checked'));
+    await phone.tapButtons('I have checked');
 
     expectNoProblems();
     expect(phone.getStoredData().quarantine).toEqual([
@@ -259,8 +255,7 @@ test.each([[/^SIM for texts and calls/], ['Send a test SOS'], ['Fix: Some detail
       state: SIM_PATCHES.dualAskEveryTime,
     });
 
-    await phone.tap(getButton('Some details were damaged'));
-    await phone.tap(getButton(buttonName));
+    await phone.tapButtons('Some details were damaged', buttonName);
 
     expect(screen.getByRole('heading', { name: 'Enter the PIN' })).toBeOnTheScreen();
   },

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import { clickButton } from '../support/accessibilityClick';
 import { renderApp } from '../support/renderApp';
+import { getButton } from '../support/screenQueries';
 import { startPhone } from '../support/startPhone';
 
 beforeAll(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
@@ -30,7 +31,7 @@ test('after a render error, "Start again" leads to Home', async () => {
   const phone = await renderApp();
   await crashScreens(phone);
   await clickButton(phone, 'Start again');
-  expect(screen.getByRole('button', { name: 'More Apps' })).toBeVisible();
+  expect(getButton('More Apps')).toBeVisible();
 });
 
 describe('when the services fail to start', () => {
@@ -43,7 +44,7 @@ describe('when the services fail to start', () => {
   test("a button opens the dialer with the region's emergency number", async () => {
     const phone = await startPhone();
     await renderFailedApp(phone);
-    fireEvent.press(screen.getByRole('button', { name: 'Call 911' }));
+    fireEvent.press(getButton('Call 911'));
     expect(phone.getSurface()).toEqual({ kind: 'dialer', number: '911' });
   });
 
@@ -51,6 +52,6 @@ describe('when the services fail to start', () => {
     const phone = await startPhone();
     await phone.injectFault({ method: 'system.getStatus', effect: 'throw' });
     await renderFailedApp(phone);
-    expect(screen.getByRole('button', { name: 'Call 112' })).toBeVisible();
+    expect(getButton('Call 112')).toBeVisible();
   });
 });

@@ -1,37 +1,29 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { ANNA, DAVID, PRIYA, TOM } from '../../dev/presets/people';
-import { NO_PIN_SETTINGS } from '../../dev/presets/samplePin';
-import { renderApp } from '../support/renderApp';
+import { renderSettings } from '../support/renderApp';
+import { fillFields, getButton, queryButton, type AccessibleName } from '../support/screenQueries';
 import { createRecipients } from '../support/sosHold';
 
-async function tapButtons(phone, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) {
-    await phone.tap(screen.getByRole('button', { name }));
-  }
-}
-
-async function openSettings(buttonName?: string | RegExp, data = {}) {
-  const phone = await renderApp({ data: { settings: NO_PIN_SETTINGS, ...data } });
-  await tapButtons(phone, 'Settings', /^SOS,/, ...(buttonName ? [buttonName] : []));
-  return phone;
+function renderSosSettings(buttonName?: AccessibleName, data = {}) {
+  return renderSettings({ data }, /^SOS,/, ...(buttonName ? [buttonName] : []));
 }
 
 async function addTypedNumber(input: string) {
-  const phone = await openSettings('Add a person');
-  fireEvent.changeText(screen.getByLabelText('Or type a phone number'), input);
-  await tapButtons(phone, 'Add');
+  const phone = await renderSosSettings('Add a person');
+  fillFields({ 'Or type a phone number': input });
+  await phone.tapButtons('Add');
   return phone;
 }
 
 async function typeTemplate(text: string) {
-  const phone = await openSettings(/^SOS message/);
-  fireEvent.changeText(screen.getByLabelText('Your own words'), text);
+  const phone = await renderSosSettings(/^SOS message/);
+  fillFields({ 'Your own words': text });
   return phone;
 }
 
 test('a face adds that person last, to be texted and called', async () => {
-  const phone = await openSettings('Add a person');
-  await tapButtons(phone, 'Tom');
+  const phone = await renderSosSettings('Add a person');
+  await phone.tapButtons('Tom');
   expect(phone.getStoredData().sosRecipients[3]).toMatchObject({
     contactId: TOM.id,
     phone: TOM.phone,
@@ -59,43 +51,43 @@ test.each([
 });
 
 test('a full list offers no sixth person, and says why', async () => {
-  await openSettings(undefined, { sosRecipients: createRecipients() });
-  expect(screen.queryByRole('button', { name: 'Add a person' })).toBeNull();
+  await renderSosSettings(undefined, { sosRecipients: createRecipients() });
+  expect(queryButton('Add a person')).toBeNull();
   expect(screen.getByText(/SOS can alert 5 people/)).toBeVisible();
 });
 
 test('a person can be moved to the front', async () => {
-  const phone = await openSettings(/Priya/);
-  await phone.tap(screen.getByRole('radio', { name: 'Number 1' }));
+  const phone = await renderSosSettings(/Priya/);
+  await phone.tapControl('radio', 'Number 1');
   expect(phone.getStoredData().sosRecipients).toMatchObject(
     [PRIYA, ANNA, DAVID].map(({ id }, order) => ({ contactId: id, order })),
   );
 });
 
 test("a person's last channel cannot be turned off", async () => {
-  const phone = await openSettings(/Priya/);
-  await phone.tap(screen.getByRole('switch', { name: 'Send a text' }));
+  const phone = await renderSosSettings(/Priya/);
+  await phone.tapControl('switch', 'Send a text');
   expect(screen.getByText(/needs one way to alert/)).toBeVisible();
   expect(phone.getStoredData().sosRecipients[2].sendSms).toBe(true);
 });
 
 test('a person is removed after a confirmation', async () => {
-  const phone = await openSettings(/David/);
-  await tapButtons(phone, 'Remove from SOS', 'Remove');
-  expect(screen.getByRole('button', { name: '2. Priya, Text only' })).toBeVisible();
+  const phone = await renderSosSettings(/David/);
+  await phone.tapButtons('Remove from SOS', 'Remove');
+  expect(getButton('2. Priya, Text only')).toBeVisible();
 });
 
 test('a mode that reaches nobody gets a warning', async () => {
-  const phone = await openSettings(undefined, { sosRecipients: createRecipients(['911']) });
-  await phone.tap(screen.getByRole('radio', { name: 'Text only' }));
+  const phone = await renderSosSettings(undefined, { sosRecipients: createRecipients(['911']) });
+  await phone.tapControl('radio', 'Text only');
   expect(screen.getByText('SOS would reach no one')).toBeVisible();
 });
 
 test("a new hold time shows on Home's button", async () => {
-  const phone = await openSettings();
-  await phone.tap(screen.getByRole('radio', { name: '5 seconds' }));
+  const phone = await renderSosSettings();
+  await phone.tapControl('radio', '5 seconds');
   await phone.pressHome();
-  expect(screen.getByRole('button', { name: 'SOS, Hold 5 seconds' })).toBeVisible();
+  expect(getButton('SOS, Hold 5 seconds')).toBeVisible();
 });
 
 test('the preview and the part count follow the template', async () => {
@@ -106,20 +98,20 @@ test('the preview and the part count follow the template', async () => {
 
 test('the template is saved as one line', async () => {
   const phone = await typeTemplate('  Key under\nthe pot. ');
-  await tapButtons(phone, 'Save');
+  await phone.tapButtons('Save');
   expect(phone.getStoredData().sosSettings.messageTemplate).toBe('Key under the pot.');
 });
 
 test('a template of 121 characters is refused', async () => {
   await typeTemplate('x'.repeat(121));
   expect(screen.getByText(/Shorten it to 120/)).toBeVisible();
-  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  expect(getButton('Save')).toBeDisabled();
 });
 
 test('the history shows what a past SOS sent', async () => {
-  const phone = await openSettings(/^SOS history/, { sosSettings: { mode: 'sms' } });
+  const phone = await renderSosSettings(/^SOS history/, { sosSettings: { mode: 'sms' } });
   await act(async () => phone.getServices().sos.startTest());
   await phone.advanceTime(1000);
-  await tapButtons(phone, 'Back', 'Test: January 7, 2027, 14:25, SOS sent');
+  await phone.tapButtons('Back', 'Test: January 7, 2027, 14:25, SOS sent');
   expect(screen.getAllByText('Sent, with location')).toHaveLength(3);
 });

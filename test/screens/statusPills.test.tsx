@@ -3,19 +3,16 @@ import { LOCATION_FIX_TIMEOUT_MS } from '../../src/constants/limits';
 import { SIGNAL_OUTAGE_DELAY_MS } from '../../src/hooks/useHasSignalOutage';
 import { FINDING_SETUPS, MORNING_SCHEDULE } from '../support/findingSetups';
 import { renderApp } from '../support/renderApp';
-import { startRenderedSos } from '../support/startRenderedSos';
+import { queryButton } from '../support/screenQueries';
+import { holdSos } from '../support/sosHold';
 
 const RINGER_PILL = 'Sound is off. Turn it on';
 const SIGNAL_PILL = 'The phone has no signal';
 
-function queryButton(name) {
-  return screen.queryByRole('button', { name });
-}
-
 test('the pill of an empty start leads to the Safety check', async () => {
   const phone = await renderApp({ preset: 'fresh', data: { settings: { firstRunDone: true } } });
 
-  await phone.tap(queryButton('SOS has no one to alert yet'));
+  await phone.tapButtons('SOS has no one to alert yet');
 
   expect(screen.getByRole('heading', { name: 'Safety check' })).toBeOnTheScreen();
 });
@@ -23,7 +20,7 @@ test('the pill of an empty start leads to the Safety check', async () => {
 test('one tap on the pill restores the ringer', async () => {
   const phone = await renderApp(FINDING_SETUPS.ringerOff);
 
-  await phone.tap(queryButton(RINGER_PILL));
+  await phone.tapButtons(RINGER_PILL);
 
   expect(phone.getState().isRingerOff).toBe(false);
   expect(queryButton(RINGER_PILL)).toBeNull();
@@ -32,8 +29,7 @@ test('one tap on the pill restores the ringer', async () => {
 test('under Do Not Disturb, the ringer pill leads to the sound settings', async () => {
   const phone = await renderApp({ state: { isRingerOff: true, isDoNotDisturbOn: true } });
 
-  await phone.tap(queryButton(RINGER_PILL));
-  await phone.tap(queryButton('Open settings'));
+  await phone.tapButtons(RINGER_PILL, 'Open settings');
 
   expect(phone.getSurface()).toEqual({ kind: 'settings', page: 'sound' });
 });
@@ -59,10 +55,10 @@ test('a lasting loss of signal shows a pill until the signal returns', async () 
 
 test('the pill of a running SOS leads back to its status', async () => {
   const phone = await renderApp({ state: { fix: null } });
-  await startRenderedSos(phone);
+  await holdSos(phone);
   await phone.pressBack();
 
-  await phone.tap(queryButton('SOS is getting help'));
+  await phone.tapButtons('SOS is getting help');
 
   expect(queryButton('I am safe')).toBeOnTheScreen();
 });
@@ -72,7 +68,7 @@ test('the pill of a retrying SOS goes once its messages are sent', async () => {
     data: { sosSettings: { mode: 'sms' } },
     state: { signal: false },
   });
-  await startRenderedSos(phone);
+  await holdSos(phone);
   await phone.advanceTime(LOCATION_FIX_TIMEOUT_MS);
   await phone.pressBack();
   expect(queryButton('SOS is still trying to text')).toBeOnTheScreen();
@@ -86,7 +82,7 @@ test('the pill of a retrying SOS goes once its messages are sent', async () => {
 test('the sharing pill shows who gets the position, without the PIN', async () => {
   const phone = await renderApp({ data: { autoShares: [MORNING_SCHEDULE] } });
 
-  await phone.tap(queryButton('Your location is being shared'));
+  await phone.tapButtons('Your location is being shared');
 
   expect(screen.getByText(/08:00/)).toBeOnTheScreen();
 });

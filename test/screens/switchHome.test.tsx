@@ -1,20 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import type { PhoneSetup } from '../../dev/presets/createInitialState';
 import { renderApp } from '../support/renderApp';
-
-function getButton(name: string) {
-  return screen.getByRole('button', { name });
-}
+import { getButton } from '../support/screenQueries';
 
 async function openSwitchHome(setup?: PhoneSetup) {
   const phone = await renderApp(setup);
-  await phone.tap(getButton('Switch Home'));
+  await phone.tapButtons('Switch Home');
   return phone;
 }
 
 test('the Home key returns from the standard home', async () => {
   const phone = await openSwitchHome();
-  await phone.tap(getButton('Yes'));
+  await phone.tapButtons('Yes');
   await phone.pressHome();
   expect(phone.getSurface()).toBeNull();
   expect(getButton('More Apps')).toBeOnTheScreen();
@@ -22,7 +19,7 @@ test('the Home key returns from the standard home', async () => {
 
 test('without a standard launcher, Yes opens the home chooser', async () => {
   const phone = await openSwitchHome({ state: { missingSystemApps: ['standardHome'] } });
-  await phone.tap(getButton('Yes'));
+  await phone.tapButtons('Yes');
   expect(phone.getSurface()).toEqual({ kind: 'homeChooser' });
 });
 
@@ -30,7 +27,7 @@ test('without a launcher or a chooser, Yes says so', async () => {
   const phone = await openSwitchHome({
     state: { missingSystemApps: ['standardHome', 'homeChooser'] },
   });
-  await phone.tap(getButton('Yes'));
+  await phone.tapButtons('Yes');
   expect(screen.getByText('No other home screen was found')).toBeOnTheScreen();
 });
 
@@ -49,7 +46,7 @@ describe('when the app is not the default home', () => {
 
   test('taking the role returns to Home', async () => {
     const phone = await openSwitchHome(setup);
-    await phone.tap(getButton('Set as home screen'));
+    await phone.tapButtons('Set as home screen');
     await phone.answerPrompt('homeRole', true);
     expect(phone.getState().isDefaultHome).toBe(true);
     expect(getButton('More Apps')).toBeOnTheScreen();
@@ -58,7 +55,7 @@ describe('when the app is not the default home', () => {
   test("a failed role request gives the steps in the phone's Settings", async () => {
     const phone = await openSwitchHome(setup);
     await phone.injectFault({ method: 'launcher.requestDefaultHome', effect: 'reject' });
-    await phone.tap(getButton('Set as home screen'));
+    await phone.tapButtons('Set as home screen');
     expect(screen.getByText(/Default apps, then Home app/)).toBeOnTheScreen();
   });
 });

@@ -3,18 +3,14 @@ import { SECOND_SIM, SIM_PATCHES } from '../../dev/phone/PhoneConfig';
 import { ANNA } from '../../dev/presets/people';
 import { MINUTE_MS } from '../../src/constants/time';
 import { ANNA_AND_EMERGENCY_RECIPIENTS, FINDING_SETUPS } from '../support/findingSetups';
-import { renderSafetyCheck } from '../support/renderSafetyCheck';
-import { startRenderedSos } from '../support/startRenderedSos';
+import { queryButton } from '../support/screenQueries';
+import { renderSafetyCheck } from '../support/settingsScreens';
+import { holdSos } from '../support/sosHold';
 
 const DATA = { sosRecipients: ANNA_AND_EMERGENCY_RECIPIENTS };
 
-function queryButton(name) {
-  return screen.queryByRole('button', { name });
-}
-
 async function sendTestSos(phone, buttonName = 'Send a test SOS') {
-  await phone.tap(queryButton(buttonName));
-  await phone.tap(queryButton('Send the test'));
+  await phone.tapButtons(buttonName, 'Send the test');
   await phone.advanceTime(MINUTE_MS);
 }
 
@@ -31,7 +27,7 @@ test('a test sends a marked SMS and never dials the emergency number', async () 
 test('nothing is sent until the test is confirmed', async () => {
   const phone = await renderSafetyCheck({ data: DATA });
 
-  await phone.tap(queryButton('Send a test SOS'));
+  await phone.tapButtons('Send a test SOS');
   await phone.advanceTime(MINUTE_MS);
 
   expect(screen.getByText('Never called in a test')).toBeOnTheScreen();
@@ -40,8 +36,8 @@ test('nothing is sent until the test is confirmed', async () => {
 
 test('a test uses the chosen SIM', async () => {
   const phone = await renderSafetyCheck({ data: DATA, state: SIM_PATCHES.dualAskEveryTime });
-  await phone.tap(queryButton(/^SIM for/));
-  await phone.tap(screen.getByRole('radio', { name: 'SIM 2: Work' }));
+  await phone.tapButtons(/^SIM for/);
+  await phone.tapControl('radio', 'SIM 2: Work');
 
   await sendTestSos(phone);
 
@@ -56,10 +52,10 @@ test('no test is offered when SOS has only an emergency number', async () => {
 
 test('no test can be sent during a real SOS', async () => {
   const phone = await renderSafetyCheck({ state: { fix: null } });
-  await startRenderedSos(phone);
+  await holdSos(phone);
   await phone.pressBack();
 
-  await phone.tap(queryButton('Send a test SOS'));
+  await phone.tapButtons('Send a test SOS');
 
   expect(screen.getByText('An SOS is still going on')).toBeOnTheScreen();
   expect(queryButton('Send the test')).toBeNull();

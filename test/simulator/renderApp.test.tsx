@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { renderApp } from '../support/renderApp';
+import { getButton, queryButton } from '../support/screenQueries';
 
 function queryMedicalIdButton() {
-  return screen.queryByRole('button', { name: 'Medical ID' });
+  return queryButton('Medical ID');
 }
 
 test('the app renders as Android', async () => {
@@ -25,8 +25,8 @@ test('a kill unmounts the app, and reopening mounts it again', async () => {
 test('consecutive taps are not treated as a tremor bounce', async () => {
   const phone = await renderApp();
 
-  await phone.tap(screen.getByRole('button', { name: 'Medical ID' }));
-  await phone.tap(screen.getByRole('button', { name: 'Back' }));
+  await phone.tapButtons('Medical ID');
+  await phone.tapButtons('Back');
 
-  expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
+  expect(getButton('Settings')).toBeOnTheScreen();
 });

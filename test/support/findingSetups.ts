@@ -1,9 +1,8 @@
 import { SIM_PATCHES } from '../../dev/phone/PhoneConfig';
 import type { PhoneSetup } from '../../dev/presets/createInitialState';
 import { ANNA } from '../../dev/presets/people';
-import { NO_PIN_SETTINGS } from '../../dev/presets/samplePin';
 import type { FindingName } from '../../src/services/safety/findings';
-import type { AutoShare } from '../../src/storage/records/sharing';
+import { createSchedule } from './sharingFixtures';
 
 const SMS_ONLY_RECIPIENT = {
   id: 'sos-anna',
@@ -25,15 +24,7 @@ const EMERGENCY_RECIPIENT = {
 
 export const ANNA_AND_EMERGENCY_RECIPIENTS = [SMS_ONLY_RECIPIENT, EMERGENCY_RECIPIENT];
 
-export const MORNING_SCHEDULE: AutoShare = {
-  id: 'morning',
-  contactIds: [ANNA.id],
-  intervalMinutes: 60,
-  activeFrom: '08:00',
-  activeTo: '12:00',
-  enabled: true,
-  lastSentAt: null,
-};
+export const MORNING_SCHEDULE = createSchedule({ intervalMinutes: 60, activeTo: '12:00' });
 
 /** Each changes the sample household so that it has exactly that finding. */
 export const FINDING_SETUPS = {
@@ -76,8 +67,3 @@ export const FINDING_SETUPS = {
   emergencyNumbersOnly: { data: { sosRecipients: [EMERGENCY_RECIPIENT] } },
   batteryManager: { state: { manufacturer: 'samsung' } },
 } satisfies Partial<Record<FindingName, PhoneSetup>>;
-
-export function removeSetupPin(setup: PhoneSetup = {}): PhoneSetup {
-  const settings = { ...setup.data?.settings, ...NO_PIN_SETTINGS };
-  return { ...setup, data: { ...setup.data, settings } };
-}

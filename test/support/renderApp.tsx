@@ -1,9 +1,11 @@
-import { act, fireEvent, render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, type RenderOptions } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { ReactTestInstance } from 'react-test-renderer';
 import { AppActivity } from '../../dev/AppActivity';
 import type { PhoneSetup } from '../../dev/presets/createInitialState';
 import { PRESS_DEBOUNCE_MS } from '../../src/constants/touch';
+import { removeSetupPin } from './phoneSetups';
+import type { AccessibleName } from './screenQueries';
 import { createPhone } from './startPhone';
 
 /** No native view reports metrics under Jest, so the app's provider inherits these. */
@@ -14,15 +16,19 @@ const WINDOW_METRICS = {
 
 const TOUCH_EVENT = { nativeEvent: { pageX: 0, pageY: 0 } };
 
+// FlatList and Animated update from JS timers, which would fire outside `act`.
+jest.useFakeTimers({ doNotFake: ['performance'] });
+
 export type RenderedPhone = Awaited<ReturnType<typeof renderApp>>;
 
 /** Renders the app on a new phone. It unmounts when the process dies, and mounts when reopened. */
-export async function renderApp(setup?: PhoneSetup) {
+export async function renderApp(setup?: PhoneSetup, renderOptions?: RenderOptions) {
   const phone = createPhone(setup, { wrapTask: async task => await act(task) });
   render(
     <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
       <AppActivity system={phone.system} />
     </SafeAreaProvider>,
+    renderOptions,
   );
   await phone.openApp();
 
@@ -36,5 +42,29 @@ export async function renderApp(setup?: PhoneSetup) {
     await phone.advanceTime(0);
   }
 
-  return { ...phone, tap };
+  function tapControl(role: string, name?: AccessibleName): Promise<void> {
+    return tap(screen.getByRole(role, { name }));
+  }
+
+  async function tapButtons(...names: AccessibleName[]): Promise<void> {
+    for (const name of names) {
+      await tapControl('button', name);
+    }
+  }
+
+  function enterPin(pin: string): Promise<void> {
+    return tapButtons(...pin, 'OK');
+  }
+
+  return { ...phone, tap, tapControl, tapButtons, enterPin };
+}
+
+/** Renders the app without a PIN, opens Settings, and then taps each of `buttonNames`. */
+export async function renderSettings(
+  setup?: PhoneSetup,
+  ...buttonNames: AccessibleName[]
+): Promise<RenderedPhone> {
+  const phone = await renderApp(removeSetupPin(setup));
+  await phone.tapButtons('Settings', ...buttonNames);
+  return phone;
 }

@@ -8,9 +8,9 @@ export const HOLD_MS = 3000;
 /** Resolves at the instant at which the hold completes. */
 export async function holdSos(phone: TestPhone): Promise<void> {
   const { sos } = phone.getServices();
-  sos.handleTouchDown('button');
+  await phone.runTask(() => sos.handleTouchDown('button'));
   await phone.advanceTime(HOLD_MS);
-  sos.handleTouchUp('button');
+  await phone.runTask(() => sos.handleTouchUp('button'));
 }
 
 export async function startSos(setup?: PhoneSetup): Promise<TestPhone> {

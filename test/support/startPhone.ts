@@ -62,6 +62,8 @@ export function createPhone(setup: PhoneSetup = {}, options: HarnessOptions = {}
     ...(Object.fromEntries(commands) as AsyncMethods<PhoneCommands>),
     ...createQueries(system),
     advanceTime,
+    /** Runs `task` like a command, for a direct call to a service. */
+    runTask: timeSource.runTask,
     getDevice,
     getServices,
     system,

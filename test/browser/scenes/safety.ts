@@ -5,8 +5,8 @@ import {
   ANNA_AND_EMERGENCY_RECIPIENTS,
   FINDING_SETUPS,
   MORNING_SCHEDULE,
-  removeSetupPin,
 } from '../../support/findingSetups';
+import { removeSetupPin } from '../../support/phoneSetups';
 import type { Scene, SceneContext } from './Scene';
 
 const RETRYING_SOS_SETUP = removeSetupPin({

@@ -2,37 +2,37 @@ import { screen } from '@testing-library/react-native';
 import { ANNA, DAVID } from '../../../dev/presets/people';
 import { en } from '../../../src/i18n/en';
 import { renderApp } from '../../support/renderApp';
+import { renderLocationSettings } from '../../support/settingsScreens';
 import { createLogEntry, createSchedule, SAMPLE_MAP_LINK } from '../../support/sharingFixtures';
-import { openLocationSettings, tapButtons } from './navigation';
 
 test('the low-battery text is switched on for the chosen people', async () => {
-  const phone = await openLocationSettings();
-  await tapButtons(phone, 'Low battery text, Off');
+  const phone = await renderLocationSettings();
+  await phone.tapButtons('Low battery text, Off');
 
-  await phone.tap(screen.getByRole('switch'));
-  await phone.tap(screen.getByRole('checkbox', { name: 'Anna' }));
-  await tapButtons(phone, 'Save');
+  await phone.tapControl('switch');
+  await phone.tapControl('checkbox', 'Anna');
+  await phone.tapButtons('Save');
 
   expect(phone.getStoredData().lowBatteryAlert).toEqual({ enabled: true, contactIds: [ANNA.id] });
 });
 
 test('restored sharing starts once its warning has obtained the missing permission', async () => {
-  const phone = await openLocationSettings({
+  const phone = await renderLocationSettings({
     data: { sharingState: { isSuspended: true } },
     state: { permissions: { backgroundLocation: false } },
   });
   expect(screen.getByText('Sharing has not started')).toBeOnTheScreen();
 
-  await tapButtons(phone, 'Allow', 'Continue');
+  await phone.tapButtons('Allow', 'Continue');
   await phone.answerPrompt('permission', 'allow');
 
   expect(phone.getStoredData().sharingState.isSuspended).toBe(false);
 });
 
 test('a log entry says who, why, when, the outcome and the link', async () => {
-  const phone = await openLocationSettings({ data: { locationSends: [createLogEntry()] } });
+  const phone = await renderLocationSettings({ data: { locationSends: [createLogEntry()] } });
 
-  await tapButtons(phone, /^Location log/);
+  await phone.tapButtons(/^Location log/);
 
   for (const text of [
     'Anna',
@@ -46,9 +46,9 @@ test('a log entry says who, why, when, the outcome and the link', async () => {
 
 test('Retry on a failed log entry previews a new text to that person', async () => {
   const locationSends = [createLogEntry({ to: DAVID.phone, outcome: 'failed' })];
-  const phone = await openLocationSettings({ data: { locationSends } });
+  const phone = await renderLocationSettings({ data: { locationSends } });
 
-  await tapButtons(phone, /^Location log/, 'Retry David');
+  await phone.tapButtons(/^Location log/, 'Retry David');
 
   expect(screen.getByRole('heading', { name: 'To David' })).toBeOnTheScreen();
 });
@@ -58,7 +58,7 @@ test('the pill on Home shows who can find the owner and when, without the PIN', 
     data: { autoShares: [createSchedule({ contactIds: [DAVID.id] })] },
   });
 
-  await tapButtons(phone, en.safety.pills.scheduleOn);
+  await phone.tapButtons(en.safety.pills.scheduleOn);
 
   for (const text of [
     'Anna',

@@ -1,21 +1,20 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { PhoneSetup } from '../../../dev/presets/createInitialState';
+import { fillFields } from '../../support/screenQueries';
+import { renderLocationSettings } from '../../support/settingsScreens';
 import { createSchedule } from '../../support/sharingFixtures';
-import { openLocationSettings, tapButtons } from './navigation';
 
 const DISABLED_SCHEDULE = createSchedule({ enabled: false });
 
-async function openScheduleList(setup?: PhoneSetup) {
-  const phone = await openLocationSettings(setup);
-  await tapButtons(phone, /^Schedules/);
-  return phone;
+function openScheduleList(setup?: PhoneSetup) {
+  return renderLocationSettings(setup, /^Schedules/);
 }
 
 async function startSchedule(names: string[], setup?: PhoneSetup) {
   const phone = await openScheduleList(setup);
-  await tapButtons(phone, 'Add');
+  await phone.tapButtons('Add');
   for (const name of names) {
-    await phone.tap(screen.getByRole('checkbox', { name }));
+    await phone.tapControl('checkbox', name);
   }
   return phone;
 }
@@ -23,7 +22,7 @@ async function startSchedule(names: string[], setup?: PhoneSetup) {
 test('a saved schedule shows when its first text goes', async () => {
   const phone = await startSchedule(['Anna']);
 
-  await tapButtons(phone, 'Save');
+  await phone.tapButtons('Save');
 
   expect(screen.getByText(/Next text today at 15:00/)).toBeOnTheScreen();
 });
@@ -31,10 +30,10 @@ test('a saved schedule shows when its first text goes', async () => {
 test('the editor counts the texts a day of a window across midnight', async () => {
   const phone = await startSchedule(['Anna', 'David']);
 
-  await phone.tap(screen.getByRole('radio', { name: 'Every 30 minutes' }));
-  await tapButtons(phone, /^From/);
+  await phone.tapControl('radio', 'Every 30 minutes');
+  await phone.tapButtons(/^From/);
   await phone.answerPrompt('timePicker', '20:00');
-  await tapButtons(phone, /^Until/);
+  await phone.tapButtons(/^Until/);
   await phone.answerPrompt('timePicker', '06:00');
 
   expect(screen.getByText('06:00 the next day')).toBeOnTheScreen();
@@ -44,7 +43,7 @@ test('the editor counts the texts a day of a window across midnight', async () =
 test('a schedule without people is refused', async () => {
   const phone = await startSchedule([]);
 
-  await tapButtons(phone, 'Save');
+  await phone.tapButtons('Save');
 
   expect(screen.getByText('Choose at least one person.')).toBeOnTheScreen();
   expect(phone.getStoredData().autoShares).toEqual([]);
@@ -54,18 +53,17 @@ test('a failed save keeps the draft', async () => {
   const phone = await startSchedule(['Anna']);
   await phone.set({ isStorageWriteFailing: true });
 
-  await tapButtons(phone, 'Save', 'OK');
+  await phone.tapButtons('Save', 'OK');
 
   expect(screen.getByRole('checkbox', { name: 'Anna' })).toBeChecked();
 });
 
 test('a typed person joins the schedule that is being edited', async () => {
   const phone = await openScheduleList({ data: { autoShares: [DISABLED_SCHEDULE] } });
-  await tapButtons(phone, 'Edit schedule 1', 'Someone else');
+  await phone.tapButtons('Edit schedule 1', 'Someone else');
 
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Rosa');
-  fireEvent.changeText(screen.getByLabelText('Phone number'), '2025550143');
-  await tapButtons(phone, 'Add', 'Save');
+  fillFields({ Name: 'Rosa', 'Phone number': '2025550143' });
+  await phone.tapButtons('Add', 'Save');
 
   expect(screen.getByRole('switch')).toHaveAccessibleName(/^Anna, Rosa,/);
 });
@@ -74,7 +72,7 @@ test('a fourth schedule is refused', async () => {
   const autoShares = ['first', 'second', 'third'].map(id => ({ ...DISABLED_SCHEDULE, id }));
   const phone = await openScheduleList({ data: { autoShares } });
 
-  await tapButtons(phone, 'Add');
+  await phone.tapButtons('Add');
 
   expect(screen.getByText('There are already 3 schedules')).toBeOnTheScreen();
 });
@@ -85,8 +83,8 @@ test('a schedule cannot be switched on while notifications are blocked', async (
     state: { permissions: { notifications: false } },
   });
 
-  await phone.tap(screen.getByRole('switch'));
-  await tapButtons(phone, 'Not now', 'OK');
+  await phone.tapControl('switch');
+  await phone.tapButtons('Not now', 'OK');
 
   expect(screen.getByRole('switch')).not.toBeChecked();
 });
@@ -94,7 +92,7 @@ test('a schedule cannot be switched on while notifications are blocked', async (
 test('a confirmed deletion removes the schedule', async () => {
   const phone = await openScheduleList({ data: { autoShares: [DISABLED_SCHEDULE] } });
 
-  await tapButtons(phone, 'Delete schedule 1', 'Delete');
+  await phone.tapButtons('Delete schedule 1', 'Delete');
 
   expect(screen.getByText('No schedules yet')).toBeOnTheScreen();
 });

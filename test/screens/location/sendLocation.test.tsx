@@ -1,14 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { DEFAULT_FIX, type PhonePatch } from '../../../dev/phone/PhoneConfig';
 import { DAVID } from '../../../dev/presets/people';
 import { HOUR_MS, SECOND_MS } from '../../../src/constants/time';
 import { renderApp } from '../../support/renderApp';
+import { fillFields, getButton } from '../../support/screenQueries';
 import { SAMPLE_MAP_LINK } from '../../support/sharingFixtures';
-import { tapButtons } from './navigation';
 
 async function openPreview(state?: PhonePatch) {
   const phone = await renderApp({ state });
-  await tapButtons(phone, 'Send My Location', 'David');
+  await phone.tapButtons('Send My Location', 'David');
   await phone.advanceTime(DEFAULT_FIX.afterMs);
   return phone;
 }
@@ -17,9 +17,9 @@ test('the text that is sent is the preview, with the chosen note', async () => {
   const expectedBody = `Please pick me up. My location: ${SAMPLE_MAP_LINK} (within 12 m, 14:25).`;
   const phone = await openPreview();
 
-  await phone.tap(screen.getByRole('radio', { name: 'Please pick me up' }));
+  await phone.tapControl('radio', 'Please pick me up');
   expect(screen.getByTestId('message-body')).toHaveTextContent(expectedBody);
-  await tapButtons(phone, 'Send');
+  await phone.tapButtons('Send');
 
   expect(phone.getTexts()).toMatchObject([{ to: DAVID.phone, body: expectedBody }]);
   expect(screen.getByText('Sent to David')).toBeOnTheScreen();
@@ -28,7 +28,7 @@ test('the text that is sent is the preview, with the chosen note', async () => {
 test('progress shows while locating, and Send waits for it', async () => {
   const phone = await openPreview({ fix: { ...DEFAULT_FIX, afterMs: 15 * SECOND_MS } });
 
-  await tapButtons(phone, 'Send');
+  await phone.tapButtons('Send');
 
   expect(screen.getByText('Finding where you are')).toBeOnTheScreen();
   expect(phone.getTexts()).toEqual([]);
@@ -49,11 +49,11 @@ test('a preview that was left open locates again', async () => {
 
 test('Retry after a failure replaces the failed log entry', async () => {
   const phone = await openPreview({ signal: false });
-  await tapButtons(phone, 'Send');
+  await phone.tapButtons('Send');
   expect(screen.getByText(/There is no signal/)).toBeOnTheScreen();
 
   await phone.set({ signal: true });
-  await tapButtons(phone, 'Retry');
+  await phone.tapButtons('Retry');
 
   expect(phone.getStoredData().locationSends).toMatchObject([
     { reason: 'manual', outcome: 'sent' },
@@ -63,7 +63,7 @@ test('Retry after a failure replaces the failed log entry', async () => {
 test('a send without a result from the radio is not shown as sent', async () => {
   const phone = await openPreview({ radioFaults: [{ effect: 'neverAnswer' }] });
 
-  await tapButtons(phone, 'Send');
+  await phone.tapButtons('Send');
   await phone.advanceTime(31 * SECOND_MS);
 
   expect(screen.getByText('It may not have been sent')).toBeOnTheScreen();
@@ -72,7 +72,7 @@ test('a send without a result from the radio is not shown as sent', async () => 
 test('Send asks for a missing SMS permission, then sends', async () => {
   const phone = await openPreview({ permissions: { sendSms: false, receiveSms: false } });
 
-  await tapButtons(phone, 'Send');
+  await phone.tapButtons('Send');
   await phone.answerPrompt('permission', 'allow');
 
   expect(phone.getTexts()).toMatchObject([{ outcome: 'sent' }]);
@@ -81,7 +81,7 @@ test('Send asks for a missing SMS permission, then sends', async () => {
 test('turning location on from the preview finds the position', async () => {
   const phone = await openPreview({ locationOn: false });
 
-  await tapButtons(phone, 'Turn on');
+  await phone.tapButtons('Turn on');
   await phone.set({ locationOn: true });
   await phone.answerPrompt('settings', null);
   await phone.advanceTime(DEFAULT_FIX.afterMs);
@@ -92,7 +92,7 @@ test('turning location on from the preview finds the position', async () => {
 test('a text sent without a position is logged as no_fix', async () => {
   const phone = await openPreview({ locationOn: false });
 
-  await tapButtons(phone, 'Send anyway');
+  await phone.tapButtons('Send anyway');
 
   expect(phone.getTexts()[0].body).toContain('location unavailable');
   expect(phone.getStoredData().locationSends).toMatchObject([{ outcome: 'no_fix' }]);
@@ -100,23 +100,23 @@ test('a text sent without a position is logged as no_fix', async () => {
 
 test('a typed number is normalised, and Done returns to Home without a question', async () => {
   const phone = await renderApp();
-  await tapButtons(phone, 'Send My Location', 'Type a number');
+  await phone.tapButtons('Send My Location', 'Type a number');
 
-  fireEvent.changeText(screen.getByLabelText('Phone number'), '(202) 555-0143');
-  await tapButtons(phone, 'Next');
+  fillFields({ 'Phone number': '(202) 555-0143' });
+  await phone.tapButtons('Next');
   await phone.advanceTime(DEFAULT_FIX.afterMs);
-  await tapButtons(phone, 'Send', 'Done');
+  await phone.tapButtons('Send', 'Done');
 
   expect(phone.getTexts()).toMatchObject([{ to: '+12025550143' }]);
-  expect(screen.getByRole('button', { name: 'Medical ID' })).toBeOnTheScreen();
+  expect(getButton('Medical ID')).toBeOnTheScreen();
 });
 
 test('a typed emergency number is refused with its cause', async () => {
   const phone = await renderApp();
-  await tapButtons(phone, 'Send My Location', 'Type a number');
+  await phone.tapButtons('Send My Location', 'Type a number');
 
-  fireEvent.changeText(screen.getByLabelText('Phone number'), '911');
-  await tapButtons(phone, 'Next');
+  fillFields({ 'Phone number': '911' });
+  await phone.tapButtons('Next');
 
   expect(screen.getByText(/cannot get text messages/)).toBeOnTheScreen();
 });

@@ -1,37 +1,31 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { DEFAULT_FIX } from '../../../dev/phone/PhoneConfig';
 import type { PhoneSetup } from '../../../dev/presets/createInitialState';
 import { ANNA, DAVID } from '../../../dev/presets/people';
+import { fillFields, getButton, queryButton } from '../../support/screenQueries';
+import { renderLocationSettings } from '../../support/settingsScreens';
 import { createRequester } from '../../support/sharingFixtures';
-import { openLocationSettings, tapButtons } from './navigation';
 
 const NO_REQUESTERS = { trustedRequesters: [] };
 
-async function openRequesterList(setup?: PhoneSetup) {
-  const phone = await openLocationSettings(setup);
-  await tapButtons(phone, /^Trusted people/);
-  return phone;
-}
-
-function typeRecipient(name: string, phoneNumber: string): void {
-  fireEvent.changeText(screen.getByLabelText('Name'), name);
-  fireEvent.changeText(screen.getByLabelText('Phone number'), phoneNumber);
+function openRequesterList(setup?: PhoneSetup) {
+  return renderLocationSettings(setup, /^Trusted people/);
 }
 
 test('one tap on a face trusts that person', async () => {
   const phone = await openRequesterList({ data: NO_REQUESTERS });
 
-  await tapButtons(phone, 'Add', 'David');
+  await phone.tapButtons('Add', 'David');
 
   expect(screen.getByRole('switch', { name: /^David.*Not tested yet/s })).toBeChecked();
 });
 
 test('a typed person is trusted, and saved as a contact without a tile', async () => {
   const phone = await openRequesterList({ data: NO_REQUESTERS });
-  await tapButtons(phone, 'Add', 'Someone else');
+  await phone.tapButtons('Add', 'Someone else');
 
-  typeRecipient(' Rosa ', '202 555 0143');
-  await tapButtons(phone, 'Add');
+  fillFields({ Name: ' Rosa ', 'Phone number': '202 555 0143' });
+  await phone.tapButtons('Add');
 
   const { contacts, trustedRequesters } = phone.getStoredData();
   expect(contacts.at(-1)).toMatchObject({ name: 'Rosa', tilePosition: null });
@@ -42,10 +36,10 @@ test('a typed person is trusted, and saved as a contact without a tile', async (
 test('typing the number of a trusted person adds no second record', async () => {
   const phone = await openRequesterList();
   const { contacts, trustedRequesters } = phone.getStoredData();
-  await tapButtons(phone, 'Add', 'Someone else');
+  await phone.tapButtons('Add', 'Someone else');
 
-  typeRecipient('Annie', ANNA.phone);
-  await tapButtons(phone, 'Add');
+  fillFields({ Name: 'Annie', 'Phone number': ANNA.phone });
+  await phone.tapButtons('Add');
 
   expect(phone.getStoredData()).toMatchObject({ contacts, trustedRequesters });
 });
@@ -61,7 +55,7 @@ test('a number that was typed for SOS is offered, not typed again', async () => 
   };
   const phone = await openRequesterList({ data: { sosRecipients: [sosRecipient] } });
 
-  await tapButtons(phone, 'Add', 'Someone else', 'Use SOS number (202) 555-0143');
+  await phone.tapButtons('Add', 'Someone else', 'Use SOS number (202) 555-0143');
 
   expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('+12025550143');
 });
@@ -72,9 +66,9 @@ test('a person is saved switched off while notifications are refused', async () 
     state: { permissions: { notifications: false } },
   });
 
-  await tapButtons(phone, 'Add', 'David', 'Continue');
+  await phone.tapButtons('Add', 'David', 'Continue');
   await phone.answerPrompt('permission', 'deny');
-  await tapButtons(phone, 'OK');
+  await phone.tapButtons('OK');
 
   expect(phone.getStoredData().trustedRequesters).toMatchObject([
     { phone: DAVID.phone, enabled: false },
@@ -87,25 +81,25 @@ test('a switch explains background location, then the battery exemption, before 
     state: { permissions: { backgroundLocation: false }, isBatteryExempt: false },
   });
 
-  await phone.tap(screen.getByRole('switch'));
+  await phone.tapControl('switch');
   expect(screen.getByText(/while it is in a pocket/)).toBeOnTheScreen();
-  await tapButtons(phone, 'Continue');
+  await phone.tapButtons('Continue');
   await phone.answerPrompt('permission', 'allow');
   expect(screen.getByText(/Battery saving can delay/)).toBeOnTheScreen();
-  await tapButtons(phone, 'Continue');
+  await phone.tapButtons('Continue');
 
   expect(phone.getSurface()).toEqual({ kind: 'settings', page: 'battery_exemption' });
 });
 
 test('the guided test follows the request and its reply', async () => {
   const phone = await openRequesterList();
-  await tapButtons(phone, 'Test Anna');
+  await phone.tapButtons('Test Anna');
 
   await phone.receiveText(ANNA.phone, 'where');
   expect(screen.getByText('Sending the answer')).toBeOnTheScreen();
   await phone.advanceTime(DEFAULT_FIX.afterMs);
   expect(screen.getByText('Sent, with location')).toBeOnTheScreen();
-  await tapButtons(phone, 'Back');
+  await phone.tapButtons('Back');
 
   expect(screen.getByText(/Last asked today at 14:25/)).toBeOnTheScreen();
 });
@@ -113,10 +107,10 @@ test('the guided test follows the request and its reply', async () => {
 test('a request that travels as an RCS chat leaves the person untested, and the screen says why', async () => {
   const phone = await openRequesterList();
 
-  await tapButtons(phone, 'Test Anna');
+  await phone.tapButtons('Test Anna');
   expect(screen.getByText(/travelled as an RCS chat/)).toBeOnTheScreen();
   expect(screen.getByText('Turn RCS chats off, then test again.')).toBeOnTheScreen();
-  await tapButtons(phone, 'Back');
+  await phone.tapButtons('Back');
 
   expect(screen.getByText(/Not tested yet/)).toBeOnTheScreen();
 });
@@ -125,7 +119,7 @@ test('removing a person also erases the time of their last request', async () =>
   const phone = await openRequesterList();
   await phone.receiveText(ANNA.phone, 'where');
 
-  await tapButtons(phone, 'Remove Anna', 'Remove');
+  await phone.tapButtons('Remove Anna', 'Remove');
 
   expect(screen.getByText('Nobody can ask yet')).toBeOnTheScreen();
   expect(phone.getStoredData().sharingState.lastRequestByPhone).toEqual({});
@@ -135,15 +129,15 @@ test('a phone that cannot listen says so, and offers no Add', async () => {
   await openRequesterList({ state: { supportsIncomingSms: false } });
 
   expect(screen.getByText('Remote requests are unavailable')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Add' })).toBeNull();
+  expect(queryButton('Add')).toBeNull();
 });
 
 test('a new keyword is saved normalised', async () => {
   const phone = await openRequesterList();
-  await tapButtons(phone, /^Keyword/);
+  await phone.tapButtons(/^Keyword/);
 
-  fireEvent.changeText(screen.getByLabelText('Word to text'), ' find  mum ');
-  await tapButtons(phone, 'Save');
+  fillFields({ 'Word to text': ' find  mum ' });
+  await phone.tapButtons('Save');
 
-  expect(screen.getByRole('button', { name: 'Keyword, FIND MUM' })).toBeOnTheScreen();
+  expect(getButton('Keyword, FIND MUM')).toBeOnTheScreen();
 });
