@@ -2,8 +2,6 @@ import { deserializeData } from '../../src/storage/serialization';
 import { listNotifications } from './system/notificationList';
 import type { PhoneSystem } from './system/PhoneSystem';
 
-export type PhoneQueries = ReturnType<typeof createQueries>;
-
 /** What can be observed about the phone. Each result is a serialisable snapshot. */
 export function createQueries(system: PhoneSystem) {
   const { getState } = system.state;

@@ -46,9 +46,9 @@ export const DOCTOR = createPerson(
 );
 export const TOM = createPerson('tom', 'Tom', 'Tom Example', '+12025550105', 'tom@example.com');
 export const MARGARET = createPerson('margaret', 'Margaret', 'Margaret Hale', '+12025550106');
-export const LUIS = createPerson('luis', 'Luis', 'Luis Ortega', '+12025550107');
-export const MEI = createPerson('mei', 'Mei', 'Mei Chen', '+12025550108', 'mei@example.com');
-export const GEORGE = createPerson('george', 'George', 'George Whitfield', '+12025550109');
+const LUIS = createPerson('luis', 'Luis', 'Luis Ortega', '+12025550107');
+const MEI = createPerson('mei', 'Mei', 'Mei Chen', '+12025550108', 'mei@example.com');
+const GEORGE = createPerson('george', 'George', 'George Whitfield', '+12025550109');
 
 /** In the address book, but not on Home. */
 export const ROSA = createPerson(

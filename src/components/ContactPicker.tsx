@@ -1,10 +1,13 @@
 import { useTheme } from '../hooks/useTheme';
 import type { Contact } from '../storage/records/contact';
-import { getCellWidth, getTileColumnCount, getTileHeight } from '../utils/tileLayout';
+import {
+  getCellWidth,
+  getTileColumnCount,
+  getTileHeight,
+  PICKER_PHOTO_HEIGHT_RATIO,
+} from '../utils/tileLayout';
 import { ContactTile } from './ContactTile';
 import { Grid } from './Grid';
-
-const PHOTO_HEIGHT_RATIO = 0.8;
 
 interface ContactPickerProps<Item extends Contact> {
   contacts: Item[];
@@ -21,7 +24,7 @@ export function ContactPicker<Item extends Contact>({
 }: ContactPickerProps<Item>) {
   const theme = useTheme();
   const columnCount = getTileColumnCount(theme, theme.contentWidth);
-  const photoHeight = getCellWidth(theme.contentWidth, columnCount) * PHOTO_HEIGHT_RATIO;
+  const photoHeight = getCellWidth(theme.contentWidth, columnCount) * PICKER_PHOTO_HEIGHT_RATIO;
   return (
     <Grid columnCount={columnCount} rowStyle={{ height: getTileHeight(theme, photoHeight) }}>
       {contacts.map(contact => (

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { RADII, SPACING } from '../constants/theme';
+import { RADII } from '../constants/theme';
 import { createStyleHook } from '../hooks/useTheme';
 import type { Contact } from '../storage/records/contact';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
 import { Portrait } from './Portrait';
 import { PressTarget } from './PressTarget';
+import { TileCheckMark } from './TileCheckMark';
 
 interface ContactTileProps {
   contact: Contact;
@@ -41,11 +41,7 @@ export const ContactTile = memo(function ContactTileView({
           {contact.name}
         </AppText>
       </View>
-      {isChecked && (
-        <View style={styles.checkMark}>
-          <Icon name="check-bold" size={24} color="onAccent" />
-        </View>
-      )}
+      {isChecked && <TileCheckMark size={24} />}
     </PressTarget>
   );
 });
@@ -62,12 +58,4 @@ const useStyles = createStyleHook(({ colors }) => ({
   checkedTile: { borderWidth: 3, borderColor: colors.accentText, backgroundColor: colors.accent },
   portrait: { flex: 1 },
   caption: { padding: 2 },
-  checkMark: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    padding: SPACING.tiny,
-    borderBottomLeftRadius: RADII.field,
-    backgroundColor: colors.accent,
-  },
 }));

@@ -1,8 +1,8 @@
-import { memo, useEffect, useRef } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View, type Text } from 'react-native';
 import { SPACING } from '../constants/theme';
 import type { TextVariant } from '../constants/typography';
-import { useServices } from '../hooks/useServices';
+import { useAccessibilityFocus } from '../hooks/useAccessibilityFocus';
 import { AppText } from './AppText';
 
 export interface ScreenTitleProps {
@@ -19,14 +19,7 @@ export const ScreenTitle = memo(function ScreenTitleView({
   align,
   variant = 'title',
 }: ScreenTitleProps) {
-  const { feedback } = useServices().device;
-  const headingRef = useRef<Text>(null);
-
-  useEffect(() => {
-    if (headingRef.current !== null) {
-      feedback.setAccessibilityFocus(headingRef.current);
-    }
-  }, [feedback, title]);
+  const headingRef = useAccessibilityFocus<Text>(title);
 
   return (
     <View style={styles.container}>

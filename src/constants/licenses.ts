@@ -43,6 +43,7 @@ export const LICENSES: License[] = [
       'React Native Contacts': 'React Native Contacts contributors',
       'React Native Device Info': 'Rebecca Hughes',
       'React Native Paper': 'Callstack',
+      'React Native Safe Area Context': 'Th3rd Wave',
       'React Native UUID': 'Eugene Hauptmann',
       'React Native Vector Icons': 'Joel Arvidsson',
       'React Navigation': 'React Navigation Contributors',

@@ -4,6 +4,9 @@ import { LINE_HEIGHT_RATIO } from '../constants/typography';
 /** A tile is wide enough for a name of about eight letters. */
 const MIN_TILE_WIDTH_EM = 4.3;
 
+/** The height of a photo in a picker, as a fraction of its tile's width. */
+export const PICKER_PHOTO_HEIGHT_RATIO = 0.8;
+
 export function getCellWidth(gridWidth: number, columnCount: number): number {
   return (gridWidth - (columnCount - 1) * SPACING.gap) / columnCount;
 }

@@ -22,13 +22,11 @@ interface PhotoFieldProps {
   photoUri: string | null;
   /** The file is already saved. `startPhotoCleanup` deletes it if the draft is abandoned. */
   onChange(photoUri: string | null): void;
-  /** Defaults to "Photo". */
-  label?: string;
   hint?: string;
 }
 
 /** A form field for a square photo from the camera or the gallery. */
-export function PhotoField({ photoUri, onChange, label, hint }: PhotoFieldProps) {
+export function PhotoField({ photoUri, onChange, hint }: PhotoFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { device, setupSession } = useServices();
@@ -75,7 +73,7 @@ export function PhotoField({ photoUri, onChange, label, hint }: PhotoFieldProps)
 
   return (
     <View style={styles.field}>
-      <FieldLabel label={label ?? t('contacts.photo.label')} hint={hint} />
+      <FieldLabel label={t('contacts.photo.label')} hint={hint} />
       <View style={styles.row}>
         <Portrait photoUri={photoUri} placeholderSize={72} style={styles.portrait} />
         <View style={styles.sourceButtons}>

@@ -1,13 +1,12 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { PressTarget } from '../../components/PressTarget';
 import { joinRowLabel } from '../../components/RowText';
+import { SearchResultRow } from '../../components/SearchResultRow';
 import { SPACING } from '../../constants/theme';
 import type { LaunchableApp } from '../../device/LauncherRole';
-import { createStyleHook } from '../../hooks/useTheme';
 import { AppIcon } from './AppIcon';
 
 const ICON_SIZE = 56;
@@ -29,13 +28,11 @@ export const AppPickerRow = memo(function AppPickerRowView({
   onPress,
 }: AppPickerRowProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const label = hasDuplicateLabel ? joinRowLabel(app.label, app.packageName) : app.label;
   return (
-    <PressTarget
+    <SearchResultRow
       label={isPlaced ? t('apps.picker.addedRow', { label }) : label}
       onPress={() => onPress(app)}
-      style={styles.row}
     >
       <AppIcon iconUri={app.iconUri} size={ICON_SIZE} />
       <View style={styles.text}>
@@ -56,19 +53,11 @@ export const AppPickerRow = memo(function AppPickerRowView({
           </AppText>
         )}
       </View>
-    </PressTarget>
+    </SearchResultRow>
   );
 });
 
-const useStyles = createStyleHook(({ colors }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.small,
-    padding: SPACING.gap,
-    borderBottomWidth: 1,
-    borderColor: colors.panelBorder,
-  },
+const styles = StyleSheet.create({
   text: { flex: 1, minWidth: 0 },
   titleLine: {
     flexDirection: 'row',
@@ -78,4 +67,4 @@ const useStyles = createStyleHook(({ colors }) => ({
     columnGap: SPACING.gap,
   },
   badge: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
-}));
+});

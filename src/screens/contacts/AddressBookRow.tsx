@@ -2,13 +2,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
-import { PressTarget } from '../../components/PressTarget';
 import { joinRowLabel, RowText } from '../../components/RowText';
+import { SearchResultRow } from '../../components/SearchResultRow';
 import { RADII, SPACING } from '../../constants/theme';
 import { TARGET_SIZES } from '../../constants/touch';
 import type { AddressBookEntry } from '../../device/AddressBook';
 import { useRegion } from '../../hooks/useRegion';
-import { createStyleHook } from '../../hooks/useTheme';
 import { getEntryTitle, listPhoneChoices } from '../../services/contacts/addressBookImport';
 
 export const MIN_ROW_HEIGHT = TARGET_SIZES.minimum + 2 * SPACING.gap;
@@ -23,7 +22,6 @@ export const AddressBookRow = memo(function AddressBookRowView({
   onSelect,
 }: AddressBookRowProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const phones = listPhoneChoices(entry, useRegion());
   const title = getEntryTitle(entry);
   const summary =
@@ -32,11 +30,7 @@ export const AddressBookRow = memo(function AddressBookRowView({
       : (phones[0]?.number ?? entry.emails[0]);
   const detail = summary === title ? undefined : summary;
   return (
-    <PressTarget
-      label={joinRowLabel(title, detail)}
-      onPress={() => onSelect(entry)}
-      style={styles.row}
-    >
+    <SearchResultRow label={joinRowLabel(title, detail)} onPress={() => onSelect(entry)}>
       <View aria-hidden style={styles.avatar}>
         <Avatar photoUri={null} />
         {entry.photoUri !== null && (
@@ -48,18 +42,10 @@ export const AddressBookRow = memo(function AddressBookRowView({
         )}
       </View>
       <RowText title={title} detail={detail} />
-    </PressTarget>
+    </SearchResultRow>
   );
 });
 
-const useStyles = createStyleHook(({ colors }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.small,
-    padding: SPACING.gap,
-    borderBottomWidth: 1,
-    borderColor: colors.panelBorder,
-  },
+const styles = StyleSheet.create({
   avatar: { overflow: 'hidden', borderRadius: RADII.field },
-}));
+});

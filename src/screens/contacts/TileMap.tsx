@@ -2,10 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FieldLabel } from '../../components/FieldLabel';
 import { Grid } from '../../components/Grid';
-import { Icon } from '../../components/Icon';
 import { PinnedArea } from '../../components/PinnedArea';
-import { PressableRow } from '../../components/PressableRow';
-import { RowText } from '../../components/RowText';
+import { RadioRow } from '../../components/RadioRow';
 import { SPACING } from '../../constants/theme';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useStoredData } from '../../hooks/useStoredData';
@@ -73,18 +71,11 @@ export function TileMap({ contact, vacatedPosition, onChange }: TileMapProps) {
             ))}
           </Grid>
         </PinnedArea>
-        <PressableRow
-          role="radio"
-          label={t('contacts.tiles.notOnHome')}
+        <RadioRow
+          title={t('contacts.tiles.notOnHome')}
           isChecked={!hasTile}
           onPress={() => onChange(null)}
-        >
-          <Icon
-            name={hasTile ? 'circle-outline' : 'check-circle'}
-            color={hasTile ? 'text' : 'accentText'}
-          />
-          <RowText title={t('contacts.tiles.notOnHome')} />
-        </PressableRow>
+        />
       </View>
     </View>
   );

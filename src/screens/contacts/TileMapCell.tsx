@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
 import { Portrait } from '../../components/Portrait';
 import { PressTarget } from '../../components/PressTarget';
-import { RADII, SPACING } from '../../constants/theme';
+import { TileCheckMark } from '../../components/TileCheckMark';
+import { RADII } from '../../constants/theme';
 import { createStyleHook } from '../../hooks/useTheme';
 import type { Contact } from '../../storage/records/contact';
-import { getCellWidth } from '../../utils/tileLayout';
-
-const PHOTO_HEIGHT_RATIO = 0.8;
+import { getCellWidth, PICKER_PHOTO_HEIGHT_RATIO } from '../../utils/tileLayout';
 
 interface TileMapCellProps {
   position: number;
@@ -51,11 +49,7 @@ export function TileMapCell({ position, occupant, isChecked, onPress }: TileMapC
           {name}
         </AppText>
       </View>
-      {isChecked && (
-        <View style={styles.checkMark}>
-          <Icon name="check-bold" size={20} color="onAccent" />
-        </View>
-      )}
+      {isChecked && <TileCheckMark size={20} />}
     </PressTarget>
   );
 }
@@ -72,17 +66,9 @@ const useStyles = createStyleHook(({ colors, contentWidth }) => ({
   emptyCell: { borderStyle: 'dashed', backgroundColor: colors.panel },
   checkedCell: { borderColor: colors.accentText, backgroundColor: colors.accent },
   image: {
-    height: getCellWidth(contentWidth, 3) * PHOTO_HEIGHT_RATIO,
+    height: getCellWidth(contentWidth, 3) * PICKER_PHOTO_HEIGHT_RATIO,
     alignItems: 'center',
     justifyContent: 'center',
   },
   caption: { padding: 2 },
-  checkMark: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    padding: SPACING.tiny,
-    borderBottomLeftRadius: RADII.field,
-    backgroundColor: colors.accent,
-  },
 }));

@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 import { AddTile } from '../../components/AddTile';
 import { ContactTile } from '../../components/ContactTile';
 import { Grid } from '../../components/Grid';
-import { CONTACT_TILE_COUNT } from '../../constants/limits';
 import { useStoredData } from '../../hooks/useStoredData';
 import { useTheme } from '../../hooks/useTheme';
+import { TILE_POSITIONS } from '../../services/contacts/tilePlacement';
 import { getContactGridLayout } from './homeLayout';
 
 export const ContactGrid = memo(function ContactGridView() {
@@ -17,7 +17,7 @@ export const ContactGrid = memo(function ContactGridView() {
   const contacts = useStoredData(data => data.contacts);
   const hidesEmptyTiles = useStoredData(data => data.settings.hidesEmptyTiles);
 
-  const tiles = Array.from({ length: CONTACT_TILE_COUNT }, (_, tilePosition) => ({
+  const tiles = TILE_POSITIONS.map(tilePosition => ({
     tilePosition,
     contact: contacts.find(contact => contact.tilePosition === tilePosition),
   })).filter(({ contact }) => contact !== undefined || !hidesEmptyTiles);

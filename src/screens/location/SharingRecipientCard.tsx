@@ -10,12 +10,12 @@ import { useStoredData } from '../../hooks/useStoredData';
 import type { SharingRecipient } from '../../services/sharing/sharingRecipients';
 import { useSharingText } from './useSharingText';
 
-interface Occasion {
+interface SharingTrigger {
   icon: IconName;
   text: string;
 }
 
-/** One person, each occasion on which they get the position, and when they last did. */
+/** One recipient, each trigger that sends them the position, and the time of the last send. */
 export function SharingRecipientCard({ recipient }: { recipient: SharingRecipient }) {
   const { t } = useTranslation();
   const { formatDateTime, formatTiming } = useSharingText();
@@ -23,15 +23,15 @@ export function SharingRecipientCard({ recipient }: { recipient: SharingRecipien
     data.locationSends.find(({ to, outcome }) => to === recipient.phone && outcome === 'sent'),
   );
 
-  const occasions = recipient.schedules.map((schedule): Occasion => ({
+  const triggers = recipient.schedules.map((schedule): SharingTrigger => ({
     icon: 'calendar-clock',
     text: formatTiming(schedule),
   }));
   if (recipient.canRequest) {
-    occasions.unshift({ icon: 'account-question', text: t('location.status.canRequest') });
+    triggers.unshift({ icon: 'account-question', text: t('location.status.canRequest') });
   }
   if (recipient.receivesLowBatteryAlert) {
-    occasions.push({
+    triggers.push({
       icon: 'battery-alert-variant-outline',
       text: t('location.status.lowBattery'),
     });
@@ -49,7 +49,7 @@ export function SharingRecipientCard({ recipient }: { recipient: SharingRecipien
           }
         />
       </View>
-      {occasions.map(({ icon, text }, index) => (
+      {triggers.map(({ icon, text }, index) => (
         <View key={index} style={styles.row}>
           <Icon name={icon} size={28} color="accentText" />
           <AppText style={styles.text}>{text}</AppText>

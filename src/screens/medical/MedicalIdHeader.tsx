@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type Text } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -6,7 +6,7 @@ import { Icon } from '../../components/Icon';
 import { PinnedArea } from '../../components/PinnedArea';
 import { Portrait } from '../../components/Portrait';
 import { RADII, SPACING } from '../../constants/theme';
-import { useServices } from '../../hooks/useServices';
+import { useAccessibilityFocus } from '../../hooks/useAccessibilityFocus';
 import { createStyleHook } from '../../hooks/useTheme';
 import type { MedicalRecord } from '../../storage/records/medical';
 import { useDateAndAgeFormatter } from './useDateAndAgeFormatter';
@@ -21,14 +21,7 @@ export const MedicalIdHeader = memo(function MedicalIdHeaderView({
   const { t } = useTranslation();
   const styles = useStyles();
   const formatDateAndAge = useDateAndAgeFormatter();
-  const { feedback } = useServices().device;
-  const headingRef = useRef<Text>(null);
-
-  useEffect(() => {
-    if (headingRef.current !== null) {
-      feedback.setAccessibilityFocus(headingRef.current);
-    }
-  }, [feedback]);
+  const headingRef = useAccessibilityFocus<Text>();
 
   // `PinnedArea` limits the text's growth, so that allergies stay in view at any font scale.
   return (

@@ -1,10 +1,8 @@
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { PressableRow } from '../../components/PressableRow';
 import { ProgressRow } from '../../components/ProgressRow';
-import { joinRowLabel, RowText } from '../../components/RowText';
+import { RadioRow } from '../../components/RadioRow';
 import { SearchScreen } from '../../components/SearchScreen';
 import { SPACING } from '../../constants/theme';
 import { TARGET_SIZES } from '../../constants/touch';
@@ -69,19 +67,13 @@ export function RegionSettingsScreen() {
         }
       }
       return (
-        <PressableRow
-          role="radio"
-          label={joinRowLabel(title, detail)}
+        <RadioRow
+          title={title}
+          detail={detail}
           isChecked={isChecked}
           onPress={selectRegion}
           style={styles.row}
-        >
-          <Icon
-            name={isChecked ? 'check-circle' : 'circle-outline'}
-            color={isChecked ? 'accentText' : 'text'}
-          />
-          <RowText title={title} detail={detail} />
-        </PressableRow>
+        />
       );
     },
     [regionOverride, saveRegionOverride, closeScreen],

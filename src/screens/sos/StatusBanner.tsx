@@ -1,11 +1,11 @@
-import { memo, useEffect, useRef } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { PinnedArea } from '../../components/PinnedArea';
 import { RADII, SPACING } from '../../constants/theme';
+import { useAccessibilityFocus } from '../../hooks/useAccessibilityFocus';
 import { useDisplayName } from '../../hooks/useDisplayName';
-import { useServices } from '../../hooks/useServices';
 import { createStyleHook } from '../../hooks/useTheme';
 import { useUptime } from '../../hooks/useUptime';
 import {
@@ -45,15 +45,8 @@ function CountdownHeadline({ event }: { event: SosEvent }) {
 export const StatusBanner = memo(function StatusBannerView({ event }: { event: SosEvent }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { feedback } = useServices().device;
-  const bannerRef = useRef<View>(null);
+  const bannerRef = useAccessibilityFocus<View>();
   const tally = getMessageTally(event, t);
-
-  useEffect(() => {
-    if (bannerRef.current !== null) {
-      feedback.setAccessibilityFocus(bannerRef.current);
-    }
-  }, [feedback]);
 
   return (
     <View

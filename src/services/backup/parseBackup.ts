@@ -54,7 +54,7 @@ function toContentProblem(issue: z.ZodIssue): ContentProblem {
   return { code: isListTooLong ? 'too_many_records' : 'invalid_value', path };
 }
 
-function refuseFile(problem: BackupProblem): BackupParseResult {
+function rejectFile(problem: BackupProblem): BackupParseResult {
   return { isValid: false, problem };
 }
 
@@ -64,22 +64,22 @@ export function parseBackup(fileText: string): BackupParseResult {
   const text = fileText.trim();
   const json = parseJson(text);
   if (json === undefined) {
-    return refuseFile({ code: diagnoseInvalidJson(text) });
+    return rejectFile({ code: diagnoseInvalidJson(text) });
   }
   const header = headerSchema.safeParse(json).data;
   if (header === undefined) {
-    return refuseFile({ code: 'not_backup' });
+    return rejectFile({ code: 'not_backup' });
   }
   if (typeof header.version === 'number' && header.version > BACKUP_VERSION) {
-    return refuseFile({ code: 'newer_version' });
+    return rejectFile({ code: 'newer_version' });
   }
   if (text.includes(REPLACEMENT_CHARACTER)) {
-    return refuseFile({ code: 'invalid_encoding' });
+    return rejectFile({ code: 'invalid_encoding' });
   }
   const result = backupSchema.safeParse(json);
   if (!result.success) {
-    return refuseFile(toContentProblem(result.error.issues[0]!));
+    return rejectFile(toContentProblem(result.error.issues[0]!));
   }
   const [problem] = listIntegrityProblems(result.data);
-  return problem === undefined ? { isValid: true, backup: result.data } : refuseFile(problem);
+  return problem === undefined ? { isValid: true, backup: result.data } : rejectFile(problem);
 }

@@ -7,14 +7,14 @@ import { normalizeLine } from '../../utils/text';
 import type { DateOfBirthInput } from './dateOfBirth';
 import type { MedicalFormatting } from './medicalSections';
 
-export const MEDICAL_LIST_NAMES = ['allergies', 'conditions', 'medications'] as const;
+const MEDICAL_LIST_NAMES = ['allergies', 'conditions', 'medications'] as const;
 
 export type MedicalListName = (typeof MEDICAL_LIST_NAMES)[number];
 
 /** An allergy or a condition uses only `id` and `name`. */
 export type DraftItem = Medication;
 
-export const ITEM_FIELD_NAMES = ['name', 'dose', 'frequency'] as const;
+const ITEM_FIELD_NAMES = ['name', 'dose', 'frequency'] as const;
 
 export type ItemFieldName = (typeof ITEM_FIELD_NAMES)[number];
 
