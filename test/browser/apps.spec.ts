@@ -1,23 +1,13 @@
 import type { Page } from '@playwright/test';
 import { createApp, createAppSlots } from '../../dev/presets/apps';
 import { NO_PIN_SETTINGS, SAMPLE_PIN } from '../../dev/presets/samplePin';
-import { expect, test, type BrowserPhone } from '../support/browserTest';
-import { enterPin } from '../support/pinKeypad';
+import { getButton } from '../support/browserQueries';
+import { expect, test } from '../support/browserTest';
 
 const PLACED_APPS = ['Radio', 'Books', 'Bus'].map(createApp);
 
 /** About 11 rows fill the 800 dp viewport, and half a viewport is mounted on each side. */
 const MAX_MOUNTED_ROW_COUNT = 30;
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-async function tapButtons(page: Page, phone: BrowserPhone, names: string[]): Promise<void> {
-  for (const name of names) {
-    await phone.tap(getButton(page, name));
-  }
-}
 
 async function pageDownToButton(page: Page, name: string): Promise<void> {
   await expect(async () => {
@@ -32,30 +22,30 @@ for (const [area, positionName] of [
   ['page', 'More Apps tile'],
 ] as const) {
   test.describe(`edit mode in the area "${area}"`, () => {
-    test.beforeEach(async ({ page, phone }) => {
+    test.beforeEach(async ({ phone }) => {
       const appSlots = createAppSlots(area, PLACED_APPS);
       await phone.start({ data: { appSlots, settings: NO_PIN_SETTINGS } });
-      await tapButtons(page, phone, ['More Apps', 'Edit', `Books, ${positionName} 2`]);
+      await phone.tapButtons('More Apps', 'Edit', `Books, ${positionName} 2`);
     });
 
     test('Replace puts the picked app in the slot', async ({ page, phone }) => {
-      await tapButtons(page, phone, ['Replace', 'Bank']);
+      await phone.tapButtons('Replace', 'Bank');
       await expect(getButton(page, `Bank, ${positionName} 2`)).toBeVisible();
     });
 
     test('Move right swaps two apps', async ({ page, phone }) => {
-      await tapButtons(page, phone, ['Move right']);
+      await phone.tapButtons('Move right');
       await expect(getButton(page, `Bus, ${positionName} 2`)).toBeVisible();
       await expect(getButton(page, `Books, ${positionName} 3`)).toBeVisible();
     });
 
     test('Move left stops at the first slot', async ({ page, phone }) => {
-      await tapButtons(page, phone, ['Move left', `Books, ${positionName} 1`]);
+      await phone.tapButtons('Move left', `Books, ${positionName} 1`);
       await expect(getButton(page, 'Move left')).toBeDisabled();
     });
 
     test('Remove empties the slot after a confirmation', async ({ page, phone }) => {
-      await tapButtons(page, phone, ['Remove']);
+      await phone.tapButtons('Remove');
       await phone.tap(page.getByRole('alertdialog').getByRole('button', { name: 'Remove' }));
       await expect(getButton(page, `Tap to add an app, ${positionName} 2`)).toBeVisible();
     });
@@ -65,9 +55,9 @@ for (const [area, positionName] of [
 test.describe('with the edit sheet open', () => {
   test.beforeEach(async ({ page, phone }) => {
     await phone.start();
-    await tapButtons(page, phone, ['More Apps', 'Edit']);
-    await enterPin(page, phone, SAMPLE_PIN);
-    await tapButtons(page, phone, ['Radio, Home slot 4']);
+    await phone.tapButtons('More Apps', 'Edit');
+    await phone.enterPin(SAMPLE_PIN);
+    await phone.tapButtons('Radio, Home slot 4');
     await expect(getButton(page, 'Replace')).toBeVisible();
   });
 
@@ -79,7 +69,7 @@ test.describe('with the edit sheet open', () => {
 
   test('the Home key leaves edit mode, which then needs the PIN again', async ({ page, phone }) => {
     await phone.pressHome();
-    await tapButtons(page, phone, ['More Apps', 'Edit']);
+    await phone.tapButtons('More Apps', 'Edit');
     await expect(page.getByRole('heading', { name: 'PIN' })).toBeVisible();
   });
 });
@@ -98,7 +88,7 @@ test('long dock labels are whole at 360 dp beside short ones', async ({ page, ph
 test('with 2,000 apps, the picker mounts about a screenful of rows', async ({ page, phone }) => {
   await phone.start({ preset: 'large', data: { appSlots: [], settings: NO_PIN_SETTINGS } });
   const rows = page.getByRole('button').filter({ has: page.locator('img') });
-  await tapButtons(page, phone, ['Tap to add an app, Home slot 1']);
+  await phone.tapButtons('Tap to add an app, Home slot 1');
   await expect(getButton(page, 'Bank')).toBeVisible();
   expect(await rows.count()).toBeLessThanOrEqual(MAX_MOUNTED_ROW_COUNT / 2);
 
@@ -109,9 +99,9 @@ test('with 2,000 apps, the picker mounts about a screenful of rows', async ({ pa
 test('the Down button alone reaches the last of 60 apps', async ({ page, phone }) => {
   await phone.start({ preset: 'large', state: { isReduceMotionEnabled: true } });
   const { label } = (await phone.getStoredData()).appSlots.find(slot => slot.index === 59)!;
-  await tapButtons(page, phone, ['More Apps']);
+  await phone.tapButtons('More Apps');
 
   await pageDownToButton(page, label);
-  await tapButtons(page, phone, [label]);
+  await phone.tapButtons(label);
   await expect.poll(() => phone.getSurface()).toMatchObject({ kind: 'app', label });
 });

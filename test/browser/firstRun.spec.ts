@@ -14,7 +14,7 @@ type StepAnswer = [title: string, buttonName: string, systemButtonName?: string]
 async function answerSteps(page: Page, phone: BrowserPhone, answers: StepAnswer[]): Promise<void> {
   for (const [title, buttonName, systemButtonName] of answers) {
     await expect(page.getByRole('heading', { name: title })).toBeVisible();
-    await phone.tap(page.getByRole('button', { name: buttonName, exact: true }));
+    await phone.tapButtons(buttonName);
     if (systemButtonName !== undefined) {
       const dialog = page.getByRole('dialog');
       await phone.tap(dialog.getByRole('button', { name: systemButtonName, exact: true }));
@@ -37,7 +37,7 @@ test('first run with everything allowed', async ({ page, phone }) => {
   ]);
   await page.getByRole('textbox', { name: 'Name' }).fill('Anna');
   await page.getByRole('textbox', { name: 'Phone number' }).fill('(202) 555-0101');
-  await phone.tap(page.getByRole('button', { name: 'Save', exact: true }));
+  await phone.tapButtons('Save');
   await answerSteps(page, phone, [
     ['Add a shortcut to Porchlight?', 'Add the shortcut', 'Add'],
     ['Set the home screen now?', 'Set as home screen', 'Set as default'],

@@ -21,7 +21,7 @@ test('SOS and Medical ID are in view in every configuration', async ({ page, pho
 
 test('a name that its tile truncates is whole on the next screen', async ({ page, phone }) => {
   await phone.start({ data: { contacts: CONTACTS_WITH_LONG_NAME } });
-  await phone.tap(page.getByRole('button', { name: LONG_NAME }));
+  await phone.tapButtons(LONG_NAME);
   await expect(page.getByRole('heading', { name: LONG_NAME })).toBeInViewport({ ratio: 0.99 });
 });
 

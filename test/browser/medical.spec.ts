@@ -9,7 +9,7 @@ test('40 medications, 1,000 characters of notes and a multilingual name are show
   await phone.start({
     data: { medicalRecord: MULTILINGUAL_RECORD, medications: FORTY_MEDICATIONS },
   });
-  await phone.tap(page.getByRole('button', { name: 'Medical ID' }));
+  await phone.tapButtons('Medical ID');
 
   const texts = [
     ...Object.values(MULTILINGUAL_RECORD),
@@ -29,7 +29,7 @@ test('the first allergy is in view on a small phone with the largest text', asyn
 }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await phone.start({ data: { settings: { textScale: 'extraLarge' } }, state: { fontScale: 2 } });
-  await phone.tap(page.getByRole('button', { name: 'Medical ID' }));
+  await phone.tapButtons('Medical ID');
   await expect(page.getByText('Penicillin')).toBeInViewport({ ratio: 1 });
 });
 
@@ -46,14 +46,13 @@ test('each of three medications takes one tap, with Enter between its fields', a
     data: { settings: NO_PIN_SETTINGS, medications: [] },
     state: { hasOnScreenKeyboard: true },
   });
-  await phone.tap(page.getByRole('button', { name: 'Medical ID' }));
-  await phone.tap(page.getByRole('button', { name: 'Edit' }));
+  await phone.tapButtons('Medical ID', 'Edit');
 
   for (const [index, { name, dose, frequency }] of medications.entries()) {
     await phone.tap(page.getByRole('textbox', { name: `Medication ${index + 1}`, exact: true }));
     await page.keyboard.type(`${name}\n${dose}\n${frequency}`);
   }
-  await phone.tap(page.getByRole('button', { name: 'Save' }));
+  await phone.tapButtons('Save');
 
   await expect(page.getByRole('heading', { name: 'Medications (3)' })).toBeVisible();
   expect((await phone.getStoredData()).medications).toMatchObject(medications);

@@ -1,14 +1,11 @@
-import type { Page } from '@playwright/test';
 import { ANNA } from '../../dev/presets/people';
 import { createSamplePreset } from '../../dev/presets/sample';
+import { getAppButton } from '../support/browserQueries';
 import { expect, test } from '../support/browserTest';
 import { FINDING_SETUPS } from '../support/findingSetups';
+import { pressSosButton } from '../support/sosButton';
 
 const [ANNA_CONTACT, DAVID_CONTACT] = createSamplePreset().data.contacts;
-
-function getAppButton(page: Page, name: string | RegExp) {
-  return page.getByTestId('app-window').getByRole('button', { name, exact: true });
-}
 
 test.describe('with a damaged record, a missing photo and a lost Home role', () => {
   test.beforeEach(async ({ phone }) => {
@@ -23,7 +20,7 @@ test.describe('with a damaged record, a missing photo and a lost Home role', () 
     page,
     phone,
   }) => {
-    await phone.tap(getAppButton(page, 'Restore my home screen'));
+    await phone.tapButtons('Restore my home screen');
     await phone.answerPrompt('homeRole', true);
 
     await expect(getAppButton(page, 'Some details were damaged')).toBeVisible();
@@ -35,8 +32,7 @@ test.describe('with a damaged record, a missing photo and a lost Home role', () 
     await expect(getAppButton(page, 'Anna')).toBeVisible();
     await expect(getAppButton(page, 'David')).toBeVisible();
 
-    await getAppButton(page, /^SOS/).hover();
-    await page.mouse.down();
+    await pressSosButton(page);
 
     await expect
       .poll(() => phone.log())
@@ -58,7 +54,7 @@ test('on a Home with two faces, the pill restores a ringer that was turned to ze
   await expect(getAppButton(page, /Tap to add/)).toHaveCount(0);
 
   await phone.set({ isRingerOff: true });
-  await phone.tap(getAppButton(page, /^Sound is off/));
+  await phone.tapButtons(/^Sound is off/);
 
   await expect(getAppButton(page, /^Sound is off/)).toBeHidden();
   expect((await phone.getState()).isRingerOff).toBe(false);
@@ -71,9 +67,7 @@ test('the guide leads from the pill through restricted settings to a granted SMS
   await phone.start({ state: { ...FINDING_SETUPS.smsDenied.state, isSmsRestricted: true } });
   const appInfo = page.getByRole('dialog', { name: 'App info' });
 
-  await phone.tap(getAppButton(page, 'Texts are not allowed'));
-  await phone.tap(getAppButton(page, 'Fix: Texts are not allowed'));
-  await phone.tap(getAppButton(page, 'Open settings'));
+  await phone.tapButtons('Texts are not allowed', 'Fix: Texts are not allowed', 'Open settings');
   await appInfo.getByRole('button', { name: 'Allow restricted settings' }).click();
   await appInfo.getByRole('switch', { name: 'Send SMS' }).click();
   await phone.pressBack();

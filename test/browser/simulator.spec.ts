@@ -1,24 +1,13 @@
 import AxeBuilder from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { ANNA } from '../../dev/presets/people';
-import { NO_PIN_SETTINGS, SAMPLE_PIN } from '../../dev/presets/samplePin';
+import { SAMPLE_PIN } from '../../dev/presets/samplePin';
 import { PHOTO_SIZE_PX } from '../../src/constants/limits';
 import { HOUR_MS, MINUTE_MS } from '../../src/constants/time';
-import { expect, test, type BrowserPhone } from '../support/browserTest';
+import { getButton } from '../support/browserQueries';
+import { expect, test } from '../support/browserTest';
+import { NO_PIN_SETUP } from '../support/phoneSetups';
 import { START_TIME } from '../support/startTime';
-
-const NO_PIN_SETUP = { data: { settings: NO_PIN_SETTINGS } };
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-async function tapButtons(page: Page, phone: BrowserPhone, names: (string | RegExp)[]) {
-  for (const name of names) {
-    await phone.tap(getButton(page, name));
-  }
-}
 
 test.describe('persistence', () => {
   test('with nothing stored, ?fresh opens a new install', async ({ page, phone }) => {
@@ -79,14 +68,14 @@ test.describe('system surfaces', () => {
       '<svg xmlns="http://www.w3.org/2000/svg" width="900" height="300">' +
       '<path fill="red" d="M0 0h900v300H0z"/><path fill="blue" d="M300 0h300v300H300z"/></svg>';
     await phone.start(NO_PIN_SETUP);
-    await tapButtons(page, phone, ['Medical ID', 'Edit', 'Gallery']);
+    await phone.tapButtons('Medical ID', 'Edit', 'Gallery');
 
     await page.getByLabel('Upload a picture').setInputFiles({
       name: 'picture.svg',
       mimeType: 'image/svg+xml',
       buffer: Buffer.from(blueSquareOnRed),
     });
-    await phone.tap(getButton(page, 'Done'));
+    await phone.tapButtons('Done');
     await expect.poll(async () => (await phone.getState()).savedPhotoCount).toBe(1);
 
     const photo = await page.evaluate(async () => {
@@ -106,13 +95,13 @@ test.describe('system surfaces', () => {
 
   test('a downloaded backup can be uploaded again', async ({ page, phone }) => {
     await phone.start(NO_PIN_SETUP);
-    await tapButtons(page, phone, ['Settings', /^Save a backup/, 'Save the file']);
+    await phone.tapButtons('Settings', /^Save a backup/, 'Save the file');
     const pendingDownload = page.waitForEvent('download');
     await page.getByRole('link', { name: 'Download' }).click();
     const buffer = await readFile(await (await pendingDownload).path());
 
     await phone.start({ preset: 'fresh' });
-    await tapButtons(page, phone, ['Restore a backup', 'Choose the file']);
+    await phone.tapButtons('Restore a backup', 'Choose the file');
     await page
       .getByLabel('Upload a file')
       .setInputFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
@@ -123,7 +112,7 @@ test.describe('system surfaces', () => {
   test('the keyboard opens for a field and closes on the Back key', async ({ page, phone }) => {
     const keyboard = page.getByRole('img', { name: 'On-screen keyboard' });
     await phone.start({ ...NO_PIN_SETUP, state: { hasOnScreenKeyboard: true } });
-    await tapButtons(page, phone, ['Medical ID', 'Edit']);
+    await phone.tapButtons('Medical ID', 'Edit');
 
     await page.getByRole('textbox').first().click();
     await expect(keyboard).toBeVisible();

@@ -33,7 +33,7 @@ test('the Home key during the call shows the status, with a way back to the call
   await phone.pressHome();
 
   await expect(page.getByRole('heading', { name: 'Calling Anna' })).toBeVisible();
-  await phone.tap(page.getByRole('button', { name: 'Back to the call' }));
+  await phone.tapButtons('Back to the call');
   expect(await phone.getSurface()).toEqual({ kind: 'call' });
 });
 
@@ -44,7 +44,7 @@ test('the button works again after its release was hidden by the call screen', a
   await phone.start();
   await holdSosButton(page, phone, 3000);
   await phone.endCall();
-  await phone.tap(page.getByRole('button', { name: 'Back' }));
+  await phone.tapButtons('Back');
 
   await holdSosButton(page, phone, 3000);
 

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { PRESS_DEBOUNCE_MS } from '../../src/constants/touch';
+import { getCenter } from '../support/browserQueries';
 import { expect, test, type BrowserPhone } from '../support/browserTest';
-import { getCenter, getNewestEventState, getSosButton } from '../support/sosButton';
+import { getNewestEventState, getSosButton } from '../support/sosButton';
 
 test.use({ hasTouch: true });
 

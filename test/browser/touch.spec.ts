@@ -1,10 +1,5 @@
-import type { Locator } from '@playwright/test';
+import { getCenter } from '../support/browserQueries';
 import { expect, test } from '../support/browserTest';
-
-async function getCenter(target: Locator) {
-  const { x, y, width, height } = await target.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-}
 
 test('a press survives a slide onto the next tile', async ({ page, phone }) => {
   await phone.start();

@@ -4,6 +4,8 @@ import type { WindowPhone } from '../../dev/browser/windowPhone';
 import type { PhoneSetup } from '../../dev/presets/createInitialState';
 import { PRESS_DEBOUNCE_MS } from '../../src/constants/touch';
 import type { AsyncMethods } from './AsyncMethods';
+import { getAppButton } from './browserQueries';
+import type { AccessibleName } from './screenQueries';
 import { START_TIME } from './startTime';
 
 interface PageControls {
@@ -13,12 +15,15 @@ interface PageControls {
   reload(): Promise<void>;
   /** Clicks `target` after skipping the press debounce interval on the phone's clock. */
   tap(target: Locator): Promise<void>;
+  /** Taps the app's buttons in order. A string must be the whole name. */
+  tapButtons(...names: AccessibleName[]): Promise<void>;
+  enterPin(pin: string): Promise<void>;
 }
 
 export type BrowserPhone = AsyncMethods<WindowPhone> & PageControls;
 
 /** Forwards each method that is not a page control to `window.phone`. */
-export function createBrowserPhone(page: Page): BrowserPhone {
+function createBrowserPhone(page: Page): BrowserPhone {
   function callWindowPhone(methodName: string, ...args: unknown[]): Promise<unknown> {
     return page.evaluate(call => Reflect.get(window.phone, call.methodName)(...call.args), {
       methodName,
@@ -46,6 +51,12 @@ export function createBrowserPhone(page: Page): BrowserPhone {
       await callWindowPhone('advanceTime', PRESS_DEBOUNCE_MS);
       await target.click();
     },
+    async tapButtons(...names) {
+      for (const name of names) {
+        await controls.tap(getAppButton(page, name));
+      }
+    },
+    enterPin: pin => controls.tapButtons(...pin, 'OK'),
   };
 
   return new Proxy(controls as BrowserPhone, {

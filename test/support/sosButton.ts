@@ -6,11 +6,6 @@ export function getSosButton(page: Page): Locator {
   return page.getByRole('button', { name: /^SOS,/ });
 }
 
-export async function getCenter(locator: Locator): Promise<{ x: number; y: number }> {
-  const box = await locator.boundingBox();
-  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
-}
-
 export async function pressSosButton(page: Page): Promise<void> {
   await getSosButton(page).hover();
   await page.mouse.down();

@@ -10,11 +10,11 @@ test('Acceptance 3: App Picker order', async ({ page, phone }) => {
     state: { apps: LABELS.map(createApp) },
   });
 
-  await phone.tap(page.getByRole('button', { name: 'Tap to add an app, Home slot 3' }));
+  await phone.tapButtons('Tap to add an app, Home slot 3');
   const rows = page.getByRole('button', { name: new RegExp(`^(${LABELS.join('|')})$`) });
   await expect(rows).toHaveText(['andOTP', 'Ça va', 'Clock', 'Öffi', 'Open Camera', 'Zoom']);
 
-  await phone.tap(page.getByRole('button', { name: 'Öffi' }));
+  await phone.tapButtons('Öffi');
   await expect(page.getByRole('button', { name: 'Switch Home' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Öffi' })).toBeVisible();
   const { appSlots } = await phone.getStoredData();

@@ -8,9 +8,7 @@ test('Acceptance 4: Page limit', async ({ page, phone }) => {
   const appSlots = createAppSlots('page', apps.slice(0, 60));
   await phone.start({ data: { appSlots, settings: NO_PIN_SETTINGS }, state: { apps } });
 
-  for (const name of ['More Apps', 'Edit', 'Add']) {
-    await phone.tap(page.getByRole('button', { name, exact: true }));
-  }
+  await phone.tapButtons('More Apps', 'Edit', 'Add');
 
   await expect(
     page.getByRole('heading', { name: 'Page full — remove an app first' }),

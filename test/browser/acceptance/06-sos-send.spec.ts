@@ -1,9 +1,8 @@
 import { ANNA, DAVID } from '../../../dev/presets/people';
 import { createSamplePreset } from '../../../dev/presets/sample';
 import { expect, test } from '../../support/browserTest';
+import { SAMPLE_MAP_LINK } from '../../support/sharingFixtures';
 import { holdSosButton } from '../../support/sosButton';
-
-const MAP_LINK = 'https://www.google.com/maps/search/?api=1&query=38.88947,-77.03524';
 
 test('Acceptance 6: SOS send', async ({ page, phone }) => {
   await phone.start({
@@ -15,8 +14,18 @@ test('Acceptance 6: SOS send', async ({ page, phone }) => {
   await expect
     .poll(() => phone.log())
     .toMatchObject([
-      { kind: 'text', to: ANNA.phone, body: expect.stringContaining(MAP_LINK), outcome: 'sent' },
-      { kind: 'text', to: DAVID.phone, body: expect.stringContaining(MAP_LINK), outcome: 'sent' },
+      {
+        kind: 'text',
+        to: ANNA.phone,
+        body: expect.stringContaining(SAMPLE_MAP_LINK),
+        outcome: 'sent',
+      },
+      {
+        kind: 'text',
+        to: DAVID.phone,
+        body: expect.stringContaining(SAMPLE_MAP_LINK),
+        outcome: 'sent',
+      },
       { kind: 'call', to: ANNA.phone },
     ]);
 });

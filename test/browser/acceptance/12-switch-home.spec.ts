@@ -4,9 +4,9 @@ test('Acceptance 12: Switch Home', async ({ page, phone }) => {
   await phone.start();
   const standardHome = page.getByRole('dialog', { name: 'Standard home' });
 
-  await phone.tap(page.getByRole('button', { name: 'Switch Home' }));
+  await phone.tapButtons('Switch Home');
   await expect(page.getByRole('heading', { name: 'Switch to standard home?' })).toBeVisible();
-  await phone.tap(page.getByRole('button', { name: 'Yes' }));
+  await phone.tapButtons('Yes');
   await expect(standardHome).toBeVisible();
 
   await phone.tap(standardHome.getByRole('button', { name: 'Back to Porchlight' }));

@@ -1,15 +1,12 @@
 import { createApp, createAppSlots, SAMPLE_APPS } from '../../../dev/presets/apps';
-import { NO_PIN_SETTINGS } from '../../../dev/presets/samplePin';
+import { NO_PIN_SETUP } from '../../support/phoneSetups';
+import { openSettings, tapButtons, waitForHeading } from '../../support/sceneSteps';
 import type { Scene, SceneContext } from './Scene';
 
-const NO_PIN_DATA = { settings: NO_PIN_SETTINGS };
-
 /** Taps each of `buttonNames` in order, and waits for the heading `title`. */
-async function openByButtons({ page, phone }: SceneContext, buttonNames: string[], title: string) {
-  for (const name of buttonNames) {
-    await phone.tap(page.getByRole('button', { name, exact: true }));
-  }
-  await page.getByRole('heading', { name: title, exact: true }).waitFor();
+async function openByButtons(context: SceneContext, buttonNames: string[], title: string) {
+  await tapButtons(context, ...buttonNames);
+  await waitForHeading(context, title);
 }
 
 function openMoreApps(context: SceneContext) {
@@ -37,10 +34,9 @@ async function openPicker(context: SceneContext) {
   await openByButtons(context, [context.t('apps.editor.replace')], context.t('apps.picker.title'));
 }
 
-async function openHomeRoleSettings({ page, phone, t }: SceneContext) {
-  await phone.tap(page.getByRole('button', { name: t('home.settings'), exact: true }));
-  await phone.tap(page.getByRole('button', { name: t('settings.homeRole.title') }));
-  await page.getByRole('heading', { name: t('apps.homeRole.title'), exact: true }).waitFor();
+async function openHomeRoleSettings(context: SceneContext) {
+  await openSettings(context, context.t('settings.homeRole.title'));
+  await waitForHeading(context, context.t('apps.homeRole.title'));
 }
 
 const DOCK_APPS = ['Phone', 'Messages', 'Radio', 'Calendar'].map(createApp);
@@ -72,11 +68,11 @@ export const appScenes: Scene[] = [
     setup: { data: { appSlots: [], settings: { hidesEmptyTiles: true } } },
     open: openMoreApps,
   },
-  { name: 'apps-editor', setup: { data: NO_PIN_DATA }, open: openEditor },
-  { name: 'apps-editor-sheet', setup: { data: NO_PIN_DATA }, open: openSheet },
+  { name: 'apps-editor', setup: NO_PIN_SETUP, open: openEditor },
+  { name: 'apps-editor-sheet', setup: NO_PIN_SETUP, open: openSheet },
   {
     name: 'apps-editor-remove',
-    setup: { data: NO_PIN_DATA },
+    setup: NO_PIN_SETUP,
     async open(context) {
       await openSheet(context);
       const title = context.t('apps.editor.removeTitle.home', { label: 'Radio' });
@@ -85,7 +81,7 @@ export const appScenes: Scene[] = [
   },
   {
     name: 'apps-editor-page-full',
-    setup: { preset: 'large', data: NO_PIN_DATA },
+    setup: { preset: 'large', ...NO_PIN_SETUP },
     async open(context) {
       await openEditor(context);
       await openByButtons(context, [context.t('common.add')], context.t('apps.editor.pageFull'));
@@ -94,7 +90,7 @@ export const appScenes: Scene[] = [
   {
     name: 'app-picker',
     setup: {
-      data: NO_PIN_DATA,
+      ...NO_PIN_SETUP,
       state: {
         apps: [
           ...SAMPLE_APPS,
@@ -107,7 +103,7 @@ export const appScenes: Scene[] = [
   },
   {
     name: 'app-picker-nothing-found',
-    setup: { data: NO_PIN_DATA },
+    setup: NO_PIN_SETUP,
     async open(context) {
       const { page, t } = context;
       await openPicker(context);
@@ -117,7 +113,7 @@ export const appScenes: Scene[] = [
   },
   {
     name: 'app-picker-scan-failed',
-    setup: { data: NO_PIN_DATA, state: { isAppScanFailing: true } },
+    setup: { ...NO_PIN_SETUP, state: { isAppScanFailing: true } },
     open: openPicker,
   },
   {
@@ -135,10 +131,10 @@ export const appScenes: Scene[] = [
         context.t('apps.homeRole.isNotDefault'),
       ),
   },
-  { name: 'home-role-held', setup: { data: NO_PIN_DATA }, open: openHomeRoleSettings },
+  { name: 'home-role-held', setup: NO_PIN_SETUP, open: openHomeRoleSettings },
   {
     name: 'home-role-release',
-    setup: { data: NO_PIN_DATA },
+    setup: NO_PIN_SETUP,
     async open(context) {
       const { t } = context;
       await openHomeRoleSettings(context);
@@ -147,7 +143,7 @@ export const appScenes: Scene[] = [
   },
   {
     name: 'home-role-lost',
-    setup: { data: NO_PIN_DATA, state: { isDefaultHome: false } },
+    setup: { ...NO_PIN_SETUP, state: { isDefaultHome: false } },
     open: openHomeRoleSettings,
   },
 ];

@@ -2,9 +2,10 @@ import { GALLERY_PICTURES } from '../../../dev/artwork/pictures';
 import type { PhonePatch } from '../../../dev/phone/PhoneConfig';
 import { ANNA, DAVID, MARGARET } from '../../../dev/presets/people';
 import { createSamplePreset } from '../../../dev/presets/sample';
-import { NO_PIN_SETTINGS } from '../../../dev/presets/samplePin';
 import type { Contact } from '../../../src/storage/records/contact';
 import { expect } from '../../support/browserTest';
+import { removeSetupPin } from '../../support/phoneSetups';
+import { openSettings, tapButtons, waitForText } from '../../support/sceneSteps';
 import { CONTACTS_WITH_LONG_NAME, LONG_NAME } from './home';
 import type { Scene, SceneContext } from './Scene';
 
@@ -13,30 +14,21 @@ const [anna, david, priya, doctor] = createSamplePreset().data.contacts;
 const CONTACTS = [anna, david, priya, { ...doctor, tilePosition: null }];
 
 function createSetup(state: PhonePatch = {}, contacts: Contact[] = CONTACTS) {
-  return { data: { contacts, settings: NO_PIN_SETTINGS }, state };
-}
-
-async function tapButton({ page, phone }: SceneContext, name: string | RegExp): Promise<void> {
-  await phone.tap(page.getByRole('button', { name, exact: true }));
-}
-
-async function waitForText({ page }: SceneContext, text: string): Promise<void> {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  return removeSetupPin({ data: { contacts }, state });
 }
 
 async function openContactAction(context: SceneContext, name: string): Promise<void> {
-  await tapButton(context, name);
+  await tapButtons(context, name);
   await expect(context.page.getByRole('heading', { name })).toBeVisible();
 }
 
 async function openContactList(context: SceneContext): Promise<void> {
-  await tapButton(context, context.t('home.settings'));
-  await tapButton(context, new RegExp(`^${context.t('settings.people.title')}`));
+  await openSettings(context, context.t('settings.people.title'));
   await waitForText(context, context.t('contacts.tiles.notOnHome'));
 }
 
 async function openNewContact(context: SceneContext): Promise<void> {
-  await tapButton(context, context.t('home.addContact', { number: 4 }));
+  await tapButtons(context, context.t('home.addContact', { number: 4 }));
   await waitForText(context, context.t('contacts.editor.addTitle'));
 }
 
@@ -47,7 +39,7 @@ function createEditorScene(name: string, buttonKey, expectedKey, state?: PhonePa
     setup: createSetup(state),
     async open(context) {
       await openNewContact(context);
-      await tapButton(context, context.t(buttonKey));
+      await tapButtons(context, context.t(buttonKey));
       await waitForText(context, context.t(expectedKey));
     },
   };
@@ -75,7 +67,7 @@ export const contactScenes: Scene[] = [
     setup: createSetup(),
     async open(context) {
       await openContactList(context);
-      await tapButton(context, new RegExp(`^${ANNA.name}`));
+      await tapButtons(context, ANNA.name);
       await waitForText(context, context.t('contacts.editor.editTitle'));
     },
   },
@@ -84,8 +76,7 @@ export const contactScenes: Scene[] = [
     setup: createSetup(),
     async open(context) {
       await openContactList(context);
-      await tapButton(context, new RegExp(`^${ANNA.name}`));
-      await tapButton(context, context.t('contacts.editor.delete'));
+      await tapButtons(context, ANNA.name, context.t('contacts.editor.delete'));
       await expect(context.page.getByRole('alertdialog')).toBeVisible();
     },
   },
@@ -103,7 +94,7 @@ export const contactScenes: Scene[] = [
     setup: createSetup(),
     async open(context) {
       await openNewContact(context);
-      await tapButton(context, context.t('contacts.import.open'));
+      await tapButtons(context, context.t('contacts.import.open'));
       await waitForText(context, ANNA.fullName);
     },
   },
@@ -115,9 +106,9 @@ export const contactScenes: Scene[] = [
     setup: createSetup(),
     async open(context) {
       await openNewContact(context);
-      await tapButton(context, context.t('contacts.import.open'));
+      await tapButtons(context, context.t('contacts.import.open'));
       await context.page.getByRole('textbox', { name: context.t('common.search') }).fill('marg');
-      await tapButton(context, new RegExp(`^${MARGARET.fullName}`));
+      await tapButtons(context, MARGARET.fullName);
       await waitForText(context, context.t('contacts.import.chooseNumber'));
     },
   },
@@ -135,7 +126,7 @@ export const contactScenes: Scene[] = [
     setup: createSetup(),
     async open(context) {
       await openNewContact(context);
-      await tapButton(context, context.t('contacts.photo.gallery'));
+      await tapButtons(context, context.t('contacts.photo.gallery'));
       await context.phone.answerPrompt('gallery', GALLERY_PICTURES.couple);
       await waitForText(context, context.t('contacts.photo.cropTitle'));
     },

@@ -26,7 +26,7 @@ export const firstRunScenes: Scene[] = [
       state: { canPinShortcuts: false },
     },
     async open({ page, phone, t }) {
-      await phone.tap(page.getByRole('button', { name: t('firstRun.returnShortcut.accept') }));
+      await phone.tapButtons(t('firstRun.returnShortcut.accept'));
       await page.getByRole('heading', { name: t('apps.shortcut.failedTitle') }).waitFor();
     },
   },

@@ -1,9 +1,9 @@
 import { DEFAULT_FIX } from '../../../dev/phone/PhoneConfig';
 import type { PhoneSetup } from '../../../dev/presets/createInitialState';
 import { ANNA, DAVID, MARGARET, PRIYA } from '../../../dev/presets/people';
-import { NO_PIN_SETTINGS } from '../../../dev/presets/samplePin';
 import { HOUR_MS } from '../../../src/constants/time';
-import { expect } from '../../support/browserTest';
+import { removeSetupPin } from '../../support/phoneSetups';
+import { openSettings, tapButtons, waitForText } from '../../support/sceneSteps';
 import { createLogEntry, createSchedule } from '../../support/sharingFixtures';
 import { START_TIME } from '../../support/startTime';
 import type { Scene, SceneContext } from './Scene';
@@ -16,32 +16,20 @@ const EVENING_SCHEDULE = createSchedule({
 });
 
 function createSetup(data: PhoneSetup['data'] = {}, state?: PhoneSetup['state']): PhoneSetup {
-  return { data: { settings: NO_PIN_SETTINGS, ...data }, state };
-}
-
-/** Taps, in order, the buttons whose names start with `labels`. */
-async function tapButtons({ page, phone }: SceneContext, ...labels: string[]): Promise<void> {
-  for (const label of labels) {
-    await phone.tap(page.getByRole('button', { name: new RegExp(`^${label}(,|$)`) }));
-  }
-}
-
-function expectText({ page }: SceneContext, text: string): Promise<void> {
-  return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  return removeSetupPin({ data, state });
 }
 
 function openPreview(context: SceneContext): Promise<void> {
   return tapButtons(context, context.t('home.sendLocation'), ANNA.name);
 }
 
-function openSettings(context: SceneContext, ...labels: string[]): Promise<void> {
-  const { t } = context;
-  return tapButtons(context, t('home.settings'), t('settings.location.title'), ...labels);
+function openLocationSettings(context: SceneContext, ...labels: string[]): Promise<void> {
+  return openSettings(context, context.t('settings.location.title'), ...labels);
 }
 
 async function sendLocation(context: SceneContext): Promise<void> {
   await openPreview(context);
-  await expectText(context, context.t('location.send.messageLabel'));
+  await waitForText(context, context.t('location.send.messageLabel'));
   await tapButtons(context, context.t('location.send.send'));
 }
 
@@ -50,7 +38,7 @@ export const sendLocationScenes: Scene[] = [
     name: 'location-send',
     async open(context) {
       await tapButtons(context, context.t('home.sendLocation'));
-      await expectText(context, context.t('location.send.question'));
+      await waitForText(context, context.t('location.send.question'));
     },
   },
   {
@@ -63,14 +51,14 @@ export const sendLocationScenes: Scene[] = [
         t('location.send.typeNumber'),
         t('location.send.next'),
       );
-      await expectText(context, t('common.phoneErrors.empty'));
+      await waitForText(context, t('common.phoneErrors.empty'));
     },
   },
   {
     name: 'location-send-preview',
     async open(context) {
       await openPreview(context);
-      await expectText(context, context.t('location.send.messageLabel'));
+      await waitForText(context, context.t('location.send.messageLabel'));
     },
   },
   {
@@ -78,14 +66,14 @@ export const sendLocationScenes: Scene[] = [
     setup: { state: { locationOn: false } },
     async open(context) {
       await openPreview(context);
-      await expectText(context, context.t('location.problems.locationDetail'));
+      await waitForText(context, context.t('location.problems.locationDetail'));
     },
   },
   {
     name: 'location-send-sent',
     async open(context) {
       await sendLocation(context);
-      await expectText(context, context.t('location.send.sent', { name: ANNA.name }));
+      await waitForText(context, context.t('location.send.sent', { name: ANNA.name }));
     },
   },
   {
@@ -93,7 +81,7 @@ export const sendLocationScenes: Scene[] = [
     setup: { state: { signal: false } },
     async open(context) {
       await sendLocation(context);
-      await expectText(context, context.t('location.send.failed'));
+      await waitForText(context, context.t('location.send.failed'));
     },
   },
 ];
@@ -108,39 +96,39 @@ export const locationSharingScenes: Scene[] = [
     }),
     async open(context) {
       await tapButtons(context, context.t('safety.pills.scheduleOn'));
-      await expectText(context, context.t('location.status.explanation'));
+      await waitForText(context, context.t('location.status.explanation'));
     },
   },
   {
     name: 'location-settings',
     setup: createSetup({ autoShares: [EVENING_SCHEDULE] }, { isBatteryExempt: false }),
     async open(context) {
-      await openSettings(context);
-      await expectText(context, context.t('location.settings.explanation'));
+      await openLocationSettings(context);
+      await waitForText(context, context.t('location.settings.explanation'));
     },
   },
   {
     name: 'location-permission-reason',
     setup: createSetup({}, { permissions: { backgroundLocation: false } }),
     async open(context) {
-      await openSettings(context, context.t('location.problems.allow'));
-      await expectText(context, context.t('location.access.backgroundLocation.title'));
+      await openLocationSettings(context, context.t('location.problems.allow'));
+      await waitForText(context, context.t('location.access.backgroundLocation.title'));
     },
   },
   {
     name: 'location-trusted',
     setup: createSetup(),
     async open(context) {
-      await openSettings(context, context.t('location.trusted.title'));
-      await expectText(context, context.t('location.trusted.notTested'));
+      await openLocationSettings(context, context.t('location.trusted.title'));
+      await waitForText(context, context.t('location.trusted.notTested'));
     },
   },
   {
     name: 'location-trusted-unavailable',
     setup: createSetup({}, { supportsIncomingSms: false }),
     async open(context) {
-      await openSettings(context, context.t('location.trusted.title'));
-      await expectText(context, context.t('location.trusted.unavailableDetail'));
+      await openLocationSettings(context, context.t('location.trusted.title'));
+      await waitForText(context, context.t('location.trusted.unavailableDetail'));
     },
   },
   {
@@ -148,8 +136,8 @@ export const locationSharingScenes: Scene[] = [
     setup: createSetup(),
     async open(context) {
       const { t } = context;
-      await openSettings(context, t('location.trusted.title'), t('common.add'));
-      await expectText(context, t('location.trusted.pickerTitle'));
+      await openLocationSettings(context, t('location.trusted.title'), t('common.add'));
+      await waitForText(context, t('location.trusted.pickerTitle'));
     },
   },
   {
@@ -157,13 +145,13 @@ export const locationSharingScenes: Scene[] = [
     setup: createSetup(),
     async open(context) {
       const { t } = context;
-      await openSettings(
+      await openLocationSettings(
         context,
         t('location.trusted.title'),
         t('common.add'),
         t('location.person.title'),
       );
-      await expectText(context, t('location.person.explanation'));
+      await waitForText(context, t('location.person.explanation'));
     },
   },
   {
@@ -171,8 +159,8 @@ export const locationSharingScenes: Scene[] = [
     setup: createSetup(),
     async open(context) {
       const { t } = context;
-      await openSettings(context, t('location.trusted.title'), t('location.keyword.title'));
-      await expectText(context, t('location.keyword.hint'));
+      await openLocationSettings(context, t('location.trusted.title'), t('location.keyword.title'));
+      await waitForText(context, t('location.keyword.hint'));
     },
   },
   {
@@ -180,12 +168,12 @@ export const locationSharingScenes: Scene[] = [
     setup: createSetup(),
     async open(context) {
       const { t } = context;
-      await openSettings(
+      await openLocationSettings(
         context,
         t('location.trusted.title'),
         t('location.trusted.testLabel', ANNA),
       );
-      await expectText(context, t('location.test.waiting'));
+      await waitForText(context, t('location.test.waiting'));
     },
   },
   {
@@ -193,31 +181,31 @@ export const locationSharingScenes: Scene[] = [
     setup: createSetup(),
     async open(context) {
       const { t, phone } = context;
-      await openSettings(
+      await openLocationSettings(
         context,
         t('location.trusted.title'),
         t('location.trusted.testLabel', ANNA),
       );
-      await expectText(context, t('location.test.waiting'));
+      await waitForText(context, t('location.test.waiting'));
       await phone.receiveText(ANNA.phone, 'where');
       await phone.advanceTime(DEFAULT_FIX.afterMs);
-      await expectText(context, t('location.test.checkStep'));
+      await waitForText(context, t('location.test.checkStep'));
     },
   },
   {
     name: 'location-schedules-empty',
     setup: createSetup(),
     async open(context) {
-      await openSettings(context, context.t('location.schedules.title'));
-      await expectText(context, context.t('location.schedules.emptyTitle'));
+      await openLocationSettings(context, context.t('location.schedules.title'));
+      await waitForText(context, context.t('location.schedules.emptyTitle'));
     },
   },
   {
     name: 'location-schedules',
     setup: createSetup({ autoShares: [EVENING_SCHEDULE] }),
     async open(context) {
-      await openSettings(context, context.t('location.schedules.title'));
-      await expectText(context, context.t('location.schedules.explanation'));
+      await openLocationSettings(context, context.t('location.schedules.title'));
+      await waitForText(context, context.t('location.schedules.explanation'));
     },
   },
   {
@@ -225,20 +213,20 @@ export const locationSharingScenes: Scene[] = [
     setup: createSetup({ autoShares: [EVENING_SCHEDULE] }),
     async open(context) {
       const { t } = context;
-      await openSettings(
+      await openLocationSettings(
         context,
         t('location.schedules.title'),
         t('location.schedules.editLabel', { number: 1 }),
       );
-      await expectText(context, t('location.recipients.label'));
+      await waitForText(context, t('location.recipients.label'));
     },
   },
   {
     name: 'location-low-battery',
     setup: createSetup({ lowBatteryAlert: { enabled: true, contactIds: [ANNA.id] } }),
     async open(context) {
-      await openSettings(context, context.t('location.lowBattery.title'));
-      await expectText(context, context.t('location.lowBattery.explanation'));
+      await openLocationSettings(context, context.t('location.lowBattery.title'));
+      await waitForText(context, context.t('location.lowBattery.explanation'));
     },
   },
   {
@@ -258,8 +246,8 @@ export const locationSharingScenes: Scene[] = [
       ],
     }),
     async open(context) {
-      await openSettings(context, context.t('location.log.title'));
-      await expectText(context, context.t('location.log.outcomes.sent'));
+      await openLocationSettings(context, context.t('location.log.title'));
+      await waitForText(context, context.t('location.log.outcomes.sent'));
     },
   },
 ];

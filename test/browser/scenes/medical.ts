@@ -1,20 +1,17 @@
-import { NO_PIN_SETTINGS } from '../../../dev/presets/samplePin';
 import { FORTY_MEDICATIONS, MULTILINGUAL_RECORD } from '../../support/medicalSamples';
+import { EMPTY_HOME_SETUP, NO_PIN_SETUP } from '../../support/phoneSetups';
+import { tapButtons, waitForHeading } from '../../support/sceneSteps';
 import type { Scene, SceneContext } from './Scene';
 
-const NO_PIN = { data: { settings: NO_PIN_SETTINGS } };
-const EMPTY: Scene['setup'] = { preset: 'fresh', data: { settings: { firstRunDone: true } } };
-
-async function openMedicalId({ page, phone, t }: SceneContext): Promise<void> {
-  await phone.tap(page.getByRole('button', { name: t('home.medicalId'), exact: true }));
-  await page.getByRole('heading', { name: t('medical.title') }).waitFor();
+async function openMedicalId(context: SceneContext): Promise<void> {
+  await tapButtons(context, context.t('home.medicalId'));
+  await waitForHeading(context, context.t('medical.title'));
 }
 
 async function openEditor(context: SceneContext): Promise<void> {
-  const { page, phone, t } = context;
   await openMedicalId(context);
-  await phone.tap(page.getByRole('button', { name: t('common.edit'), exact: true }));
-  await page.getByRole('heading', { name: t('medical.editor.title') }).waitFor();
+  await tapButtons(context, context.t('common.edit'));
+  await waitForHeading(context, context.t('medical.editor.title'));
 }
 
 async function openMedication(context: SceneContext): Promise<void> {
@@ -26,7 +23,7 @@ async function openMedication(context: SceneContext): Promise<void> {
 
 export const medicalScenes: Scene[] = [
   { name: 'medical-id', open: openMedicalId },
-  { name: 'medical-id-empty', setup: EMPTY, open: openMedicalId },
+  { name: 'medical-id-empty', setup: EMPTY_HOME_SETUP, open: openMedicalId },
   {
     name: 'medical-id-long',
     setup: {
@@ -47,11 +44,11 @@ export const medicalScenes: Scene[] = [
     setup: { state: { isStorageReadFailing: true } },
     open: openMedicalId,
   },
-  { name: 'medical-editor', setup: NO_PIN, open: openEditor },
-  { name: 'medical-editor-medication', setup: NO_PIN, open: openMedication },
+  { name: 'medical-editor', setup: NO_PIN_SETUP, open: openEditor },
+  { name: 'medical-editor-medication', setup: NO_PIN_SETUP, open: openMedication },
   {
     name: 'medical-editor-remove-dialog',
-    setup: NO_PIN,
+    setup: NO_PIN_SETUP,
     async open(context) {
       const { page, phone, t } = context;
       await openMedication(context);
@@ -64,22 +61,22 @@ export const medicalScenes: Scene[] = [
   },
   {
     name: 'medical-editor-ambiguous-date',
-    setup: EMPTY,
+    setup: EMPTY_HOME_SETUP,
     async open(context) {
       const { page, phone, t } = context;
       await openEditor(context);
       await page.getByRole('textbox', { name: t('medical.sections.dateOfBirth') }).fill('3/4/38');
-      await phone.tap(page.getByRole('button', { name: t('common.save'), exact: true }));
+      await phone.tapButtons(t('common.save'));
       await page.getByText(t('medical.editor.notSaved')).first().waitFor();
     },
   },
   {
     name: 'medical-editor-doctor-picker',
-    setup: NO_PIN,
+    setup: NO_PIN_SETUP,
     async open(context) {
       const { page, phone, t } = context;
       await openEditor(context);
-      await phone.tap(page.getByRole('button', { name: t('medical.editor.chooseDoctor') }));
+      await phone.tapButtons(t('medical.editor.chooseDoctor'));
       await page.getByRole('button', { name: 'Dr Okafor' }).scrollIntoViewIfNeeded();
     },
   },

@@ -1,12 +1,15 @@
 import { SIM_PATCHES } from '../../../dev/phone/PhoneConfig';
 import type { PhoneSetup } from '../../../dev/presets/createInitialState';
 import type { FindingName } from '../../../src/services/safety/findings';
+import { getAppButton, matchSubstring } from '../../support/browserQueries';
 import {
   ANNA_AND_EMERGENCY_RECIPIENTS,
   FINDING_SETUPS,
   MORNING_SCHEDULE,
 } from '../../support/findingSetups';
-import { removeSetupPin } from '../../support/phoneSetups';
+import { EMPTY_HOME_SETUP, removeSetupPin } from '../../support/phoneSetups';
+import { openSettings, tapButtons, waitForHeading } from '../../support/sceneSteps';
+import { holdSosButton } from '../../support/sosButton';
 import type { Scene, SceneContext } from './Scene';
 
 const RETRYING_SOS_SETUP = removeSetupPin({
@@ -14,34 +17,21 @@ const RETRYING_SOS_SETUP = removeSetupPin({
   state: { isAirplaneModeOn: true },
 });
 
-function tapButton({ page, phone }: SceneContext, name: string): Promise<void> {
-  return phone.tap(page.getByRole('button', { name }));
-}
-
-function waitForHeading({ page }: SceneContext, name: string): Promise<void> {
-  return page.getByRole('heading', { name, exact: true }).waitFor();
-}
-
 async function openSafetyCheck(context: SceneContext): Promise<void> {
-  const { page, phone, t } = context;
-  await phone.tap(page.getByRole('button', { name: t('home.settings'), exact: true }));
-  await tapButton(context, t('settings.safetyCheck.title'));
-  await waitForHeading(context, t('safety.title'));
+  await openSettings(context, context.t('settings.safetyCheck.title'));
+  await waitForHeading(context, context.t('safety.title'));
 }
 
 async function startRemedy(context: SceneContext, findingName: FindingName): Promise<void> {
   const { t } = context;
   const finding = t(`safety.findings.${findingName}`);
-  await tapButton(context, finding);
-  await tapButton(context, t('safety.fixLabel', { finding }));
+  await tapButtons(context, finding, t('safety.fixLabel', { finding }));
 }
 
 /** Completes an SOS hold, and returns to Home. */
-async function startSos({ page, phone, t }: SceneContext): Promise<void> {
-  await page.getByText(t('sos.button.hint', { count: 3 })).hover();
-  await page.mouse.down();
-  await page.getByRole('button', { name: t('sos.status.safe') }).waitFor();
-  await page.mouse.up();
+async function startRetryingSos({ page, phone, t }: SceneContext): Promise<void> {
+  await holdSosButton(page, phone, 3000);
+  await getAppButton(page, t('sos.status.safe')).waitFor();
   await phone.pressBack();
   await page.getByRole('button', { name: t('safety.pills.sosRetrying') }).waitFor();
 }
@@ -82,7 +72,7 @@ export const safetyScenes: Scene[] = [
     name: 'battery-low-dialog',
     setup: { state: { batteryPercent: 12 } },
     async open(context) {
-      await tapButton(context, context.t('safety.pills.batteryLow'));
+      await tapButtons(context, context.t('safety.pills.batteryLow'));
       await waitForHeading(context, context.t('safety.batteryLowTitle'));
     },
   },
@@ -90,7 +80,7 @@ export const safetyScenes: Scene[] = [
     name: 'do-not-disturb-dialog',
     setup: { state: { isRingerOff: true, isDoNotDisturbOn: true } },
     async open(context) {
-      await tapButton(context, context.t('safety.pills.ringerOff'));
+      await tapButtons(context, context.t('safety.pills.ringerOff'));
       await waitForHeading(context, context.t('safety.doNotDisturbTitle'));
     },
   },
@@ -98,10 +88,7 @@ export const safetyScenes: Scene[] = [
   createCheckScene('safety-check-warnings', {
     state: { locationOn: false, isBatteryExempt: false },
   }),
-  createCheckScene('safety-check-no-recipients', {
-    preset: 'fresh',
-    data: { settings: { firstRunDone: true } },
-  }),
+  createCheckScene('safety-check-no-recipients', EMPTY_HOME_SETUP),
   createCheckScene('safety-check-many-findings', {
     ...FINDING_SETUPS.damagedRecords,
     ...FINDING_SETUPS.selectedSimMissing,
@@ -134,7 +121,7 @@ export const safetyScenes: Scene[] = [
     async open(context) {
       const { page, phone, t } = context;
       await startRemedy(context, 'notificationsBlocked');
-      await tapButton(context, t('permissions.openSettings'));
+      await tapButtons(context, t('permissions.openSettings'));
       await phone.answerPrompt('settings', null);
       await page.getByText(t('permissions.incompleteDetail')).waitFor();
     },
@@ -144,7 +131,7 @@ export const safetyScenes: Scene[] = [
     setup: removeSetupPin(FINDING_SETUPS.batteryManager),
     async open(context) {
       await openSafetyCheck(context);
-      await tapButton(context, context.t('safety.findings.batteryManager'));
+      await tapButtons(context, matchSubstring(context.t('safety.findings.batteryManager')));
       await waitForHeading(context, context.t('permissions.titles.batteryManager'));
     },
   },
@@ -153,18 +140,21 @@ export const safetyScenes: Scene[] = [
     setup: removeSetupPin({ data: { sosRecipients: ANNA_AND_EMERGENCY_RECIPIENTS } }),
     async open(context) {
       await openSafetyCheck(context);
-      await tapButton(context, context.t('safety.sendTestSos'));
+      await tapButtons(context, context.t('safety.sendTestSos'));
       await waitForHeading(context, context.t('safety.testSos.title'));
     },
   },
-  { name: 'home-pills-sos', setup: RETRYING_SOS_SETUP, open: startSos },
+  { name: 'home-pills-sos', setup: RETRYING_SOS_SETUP, open: startRetryingSos },
   {
     name: 'test-sos-during-real-sos',
     setup: RETRYING_SOS_SETUP,
     async open(context) {
-      await startSos(context);
-      await tapButton(context, context.t('safety.findings.airplaneMode'));
-      await tapButton(context, context.t('safety.sendTestSos'));
+      await startRetryingSos(context);
+      await tapButtons(
+        context,
+        context.t('safety.findings.airplaneMode'),
+        context.t('safety.sendTestSos'),
+      );
       await waitForHeading(context, context.t('safety.testSos.title'));
     },
   },

@@ -1,6 +1,9 @@
 import { HOME_PEOPLE, ANNA, PRIYA } from '../../../dev/presets/people';
-import { NO_PIN_SETTINGS } from '../../../dev/presets/samplePin';
+import { getAppButton, matchSubstring } from '../../support/browserQueries';
 import { expect } from '../../support/browserTest';
+import { NO_PIN_SETUP, removeSetupPin } from '../../support/phoneSetups';
+import { openSettings, tapButtons } from '../../support/sceneSteps';
+import type { AccessibleName } from '../../support/screenQueries';
 import {
   getNewestEventState,
   getSosButton,
@@ -9,8 +12,6 @@ import {
 } from '../../support/sosButton';
 import { CONTACTS_WITH_LONG_NAME } from './home';
 import type { Scene, SceneContext } from './Scene';
-
-const NO_PIN = { settings: NO_PIN_SETTINGS };
 
 const FULL_RECIPIENT_LIST = [...HOME_PEOPLE.slice(0, 4), { id: null, phone: '911' }].map(
   ({ id, phone }, order) => ({
@@ -22,16 +23,6 @@ const FULL_RECIPIENT_LIST = [...HOME_PEOPLE.slice(0, 4), { id: null, phone: '911
     call: order !== 2,
   }),
 );
-
-function getButton({ page }: SceneContext, name: string) {
-  return page.getByTestId('app-window').getByRole('button', { name }).first();
-}
-
-async function tapButtons(context: SceneContext, ...names: string[]): Promise<void> {
-  for (const name of names) {
-    await context.phone.tap(getButton(context, name));
-  }
-}
 
 /** Keeps the SOS in the phase that it enters next, although the browser's clock runs on. */
 async function suspendTimers({ phone }: SceneContext): Promise<void> {
@@ -47,12 +38,11 @@ async function openStatus(context: SceneContext): Promise<void> {
   await startSos(context);
   await suspendTimers(context);
   await context.phone.resumeApp();
-  await expect(getButton(context, context.t('common.back'))).toBeVisible();
+  await expect(getAppButton(context.page, context.t('common.back'))).toBeVisible();
 }
 
-async function openSettings(context: SceneContext, ...names: string[]): Promise<void> {
-  const { t } = context;
-  await tapButtons(context, t('home.settings'), t('settings.sos.detail'), ...names);
+function openSosSettings(context: SceneContext, ...names: AccessibleName[]): Promise<void> {
+  return openSettings(context, matchSubstring(context.t('settings.sos.detail')), ...names);
 }
 
 async function openFilledHistory(context: SceneContext): Promise<void> {
@@ -63,7 +53,7 @@ async function openFilledHistory(context: SceneContext): Promise<void> {
   await phone.receiveText(ANNA.phone, 'OK');
   await phone.endCall();
   await tapButtons(context, t('common.back'));
-  await openSettings(context, t('sos.history.title'));
+  await openSosSettings(context, t('sos.history.title'));
 }
 
 export const sosScenes: Scene[] = [
@@ -86,7 +76,7 @@ export const sosScenes: Scene[] = [
     async open(context) {
       await suspendTimers(context);
       await pressSosButton(context.page);
-      await expect(getButton(context, context.t('common.cancel'))).toBeVisible();
+      await expect(getAppButton(context.page, context.t('common.cancel'))).toBeVisible();
     },
   },
   {
@@ -94,7 +84,7 @@ export const sosScenes: Scene[] = [
     async open(context) {
       await suspendTimers(context);
       await getSosButton(context.page).press('Enter');
-      await expect(getButton(context, context.t('common.cancel'))).toBeVisible();
+      await expect(getAppButton(context.page, context.t('common.cancel'))).toBeVisible();
     },
   },
   {
@@ -147,12 +137,11 @@ export const sosScenes: Scene[] = [
   },
   {
     name: 'sos-status-test',
-    setup: { data: { ...NO_PIN, sosSettings: { mode: 'sms' } } },
+    setup: removeSetupPin({ data: { sosSettings: { mode: 'sms' } } }),
     async open(context) {
       const { phone, t } = context;
-      await tapButtons(
+      await openSettings(
         context,
-        t('home.settings'),
         t('settings.safetyCheck.title'),
         t('safety.sendTestSos'),
         t('safety.testSos.send'),
@@ -162,48 +151,48 @@ export const sosScenes: Scene[] = [
   },
   {
     name: 'sos-settings',
-    setup: { data: { ...NO_PIN, sosRecipients: FULL_RECIPIENT_LIST } },
-    open: context => openSettings(context),
+    setup: removeSetupPin({ data: { sosRecipients: FULL_RECIPIENT_LIST } }),
+    open: context => openSosSettings(context),
   },
   {
     name: 'sos-settings-empty',
-    setup: { data: { ...NO_PIN, sosRecipients: [] } },
-    open: context => openSettings(context),
+    setup: removeSetupPin({ data: { sosRecipients: [] } }),
+    open: context => openSosSettings(context),
   },
   {
     name: 'sos-recipient-picker',
-    setup: { data: NO_PIN },
-    open: context => openSettings(context, context.t('sos.settings.addPerson')),
+    setup: NO_PIN_SETUP,
+    open: context => openSosSettings(context, context.t('sos.settings.addPerson')),
   },
   {
     name: 'sos-recipient',
-    setup: { data: NO_PIN },
-    open: context => openSettings(context, 'Anna'),
+    setup: NO_PIN_SETUP,
+    open: context => openSosSettings(context, /Anna/),
   },
   {
     name: 'sos-recipient-emergency',
-    setup: { data: { ...NO_PIN, sosRecipients: FULL_RECIPIENT_LIST } },
-    open: context => openSettings(context, '911'),
+    setup: removeSetupPin({ data: { sosRecipients: FULL_RECIPIENT_LIST } }),
+    open: context => openSosSettings(context, /911/),
   },
   {
     name: 'sos-template',
-    setup: {
-      data: { ...NO_PIN, sosSettings: { messageTemplate: 'Edith here. Key under the pot.' } },
-    },
-    open: context => openSettings(context, context.t('sos.template.title')),
+    setup: removeSetupPin({
+      data: { sosSettings: { messageTemplate: 'Edith here. Key under the pot.' } },
+    }),
+    open: context => openSosSettings(context, context.t('sos.template.title')),
   },
   {
     name: 'sos-history-empty',
-    setup: { data: NO_PIN },
-    open: context => openSettings(context, context.t('sos.history.title')),
+    setup: NO_PIN_SETUP,
+    open: context => openSosSettings(context, context.t('sos.history.title')),
   },
-  { name: 'sos-history', setup: { data: NO_PIN }, open: openFilledHistory },
+  { name: 'sos-history', setup: NO_PIN_SETUP, open: openFilledHistory },
   {
     name: 'sos-history-event',
-    setup: { data: NO_PIN },
+    setup: NO_PIN_SETUP,
     async open(context) {
       await openFilledHistory(context);
-      await tapButtons(context, context.t('sos.headline.sent'));
+      await tapButtons(context, matchSubstring(context.t('sos.headline.sent')));
     },
   },
 ];
