@@ -1,5 +1,5 @@
 import { useShallow } from 'zustand/react/shallow';
-import { selectMedicalData, type MedicalData } from '../services/medical/medicalSections';
+import { selectMedicalData, type MedicalData } from '../services/medical/medicalData';
 import { useStoredData } from './useStoredData';
 
 export function useMedicalData(): MedicalData {

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import { PRESS_SLIDE_TOLERANCE_DP } from '../constants/touch';
 import { getDistance, type Point } from '../services/pressDebouncer';
+import { createAccessibilityClickProps } from '../utils/accessibilityClick';
 import { useServices } from './useServices';
 
 function getTouchPoint({ nativeEvent }: GestureResponderEvent): Point {
@@ -44,12 +45,7 @@ export function usePressHandlers(onPress: () => void, repeatGroup?: string) {
       }
     },
     onResponderTerminate: cancelPress,
-    /** TalkBack, switch access and keyboards send a click with no `pointerType`. */
-    onClick({ nativeEvent }: { nativeEvent?: { pointerType?: string } }) {
-      if (!nativeEvent?.pointerType) {
-        onPress();
-      }
-    },
+    ...createAccessibilityClickProps(onPress),
   };
   return { isPressed, handlers };
 }

@@ -1,6 +1,6 @@
 import { createSamplePreset } from '../../dev/presets/sample';
 import { createI18n } from '../../src/i18n/createI18n';
-import { selectMedicalData } from '../../src/services/medical/medicalSections';
+import { selectMedicalData } from '../../src/services/medical/medicalData';
 import { buildExportText } from '../../src/services/medical/medicalText';
 import { EMPTY_DATA } from '../../src/storage/tables';
 import { createDateFormatter } from '../../src/utils/dateFormatter';

@@ -11,9 +11,9 @@ import { useIsDataLoaded } from '../../hooks/useIsDataLoaded';
 import { useIsSetupLocked } from '../../hooks/useIsSetupLocked';
 import { useMedicalData } from '../../hooks/useMedicalData';
 import { useRegion } from '../../hooks/useRegion';
+import { hasMedicalDetails } from '../../services/medical/medicalData';
 import {
   buildMedicalSections,
-  hasMedicalDetails,
   type MedicalSectionId,
 } from '../../services/medical/medicalSections';
 import { MedicalIdHeader } from './MedicalIdHeader';

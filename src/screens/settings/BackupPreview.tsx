@@ -5,7 +5,7 @@ import { StatusRow } from '../../components/StatusRow';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { Backup } from '../../services/backup/backupFormat';
 import { listLocationAccess } from '../../services/backup/locationAccess';
-import { hasMedicalDetails } from '../../services/medical/medicalSections';
+import { hasMedicalDetails } from '../../services/medical/medicalData';
 import { listReferencedPhotos } from '../../services/photoCleanup';
 import { formatPhoneNumber } from '../../utils/phoneNumber';
 import { TextCard } from './TextCard';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useServices } from '../../hooks/useServices';
-import { hasMedicalDetails, selectMedicalData } from '../../services/medical/medicalSections';
+import { hasMedicalDetails, selectMedicalData } from '../../services/medical/medicalData';
 import { buildExportText } from '../../services/medical/medicalText';
 
 /** Returns a function that opens the share sheet with the medical record as plain text. */

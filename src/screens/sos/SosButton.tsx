@@ -9,6 +9,7 @@ import { useHoldGesture } from '../../hooks/useHoldGesture';
 import { useServices } from '../../hooks/useServices';
 import { useStoredData } from '../../hooks/useStoredData';
 import { createStyleHook, useTheme } from '../../hooks/useTheme';
+import { createAccessibilityClickProps } from '../../utils/accessibilityClick';
 
 export const SosButton = memo(function SosButtonView() {
   const { t } = useTranslation();
@@ -19,15 +20,6 @@ export const SosButton = memo(function SosButtonView() {
   const holdSeconds = useStoredData(data => data.sosSettings.holdSeconds);
   const isScreenReaderEnabled = useDeviceStatus(status => status.isScreenReaderEnabled);
   const hint = t('sos.button.hint', { count: holdSeconds });
-
-  const clickHandlers = {
-    /** TalkBack, switch access and keyboards send a click with no `pointerType`. */
-    onClick({ nativeEvent }: { nativeEvent?: { pointerType?: string } }) {
-      if (!nativeEvent?.pointerType) {
-        sos.startCountdown();
-      }
-    },
-  };
 
   return (
     <GestureDetector gesture={gesture}>
@@ -40,7 +32,7 @@ export const SosButton = memo(function SosButtonView() {
           isScreenReaderEnabled ? t('sos.button.screenReaderLabel') : `${t('sos.title')}, ${hint}`
         }
         style={styles.button}
-        {...clickHandlers}
+        {...createAccessibilityClickProps(sos.startCountdown)}
       >
         <AppText variant={isShortViewport ? 'title' : 'display'} color="onSos" isBold>
           {t('sos.title')}

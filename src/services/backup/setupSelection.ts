@@ -1,5 +1,5 @@
 import type { StoredData } from '../../storage/tables';
-import { hasMedicalDetails } from '../medical/medicalSections';
+import { hasMedicalDetails } from '../medical/medicalData';
 import { clearLastSentTimes } from '../sharing/sharingRestore';
 import { setupSettingsSchema, type Setup } from './backupFormat';
 

@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { createDateFormatter } from '../../utils/dateFormatter';
 import type { ServiceContext } from '../ServiceContext';
-import { selectMedicalData, type MedicalData } from './medicalSections';
+import { selectMedicalData, type MedicalData } from './medicalData';
 import { buildLockScreenContent } from './medicalText';
 
 interface LockScreenInputs extends MedicalData {

@@ -1,14 +1,10 @@
 import type { TFunction } from 'i18next';
-import {
-  EMPTY_MEDICAL_RECORD,
-  type MedicalRecord,
-  type Medication,
-} from '../../storage/records/medical';
-import type { StoredData } from '../../storage/tables';
+import type { Medication } from '../../storage/records/medical';
 import type { DateFormatter } from '../../utils/dateFormatter';
 import { formatPhoneNumber } from '../../utils/phoneNumber';
 import { getDisplayName } from '../people';
 import { sortSosRecipients } from '../sos/sosRecipients';
+import { hasMedicalDetails, type MedicalData } from './medicalData';
 
 /** In the order in which a responder needs them. */
 const SECTION_IDS = [
@@ -56,29 +52,6 @@ export interface MedicalFormatting {
   dateFormatter: DateFormatter;
   /** `null` formats every phone number in international form. */
   region: string | null;
-}
-
-export type MedicalData = ReturnType<typeof selectMedicalData>;
-
-/** Selects everything that the sections depend on, for shallow comparison. */
-export function selectMedicalData(data: StoredData) {
-  const { medicalRecord, medications, sosRecipients, contacts, trustedRequesters } = data;
-  return { medicalRecord, medications, sosRecipients, contacts, trustedRequesters };
-}
-
-/** A damaged record counts, because it must never read as "No details entered". */
-export function hasMedicalDetails({
-  medicalRecord,
-  medications,
-}: Pick<StoredData, 'medicalRecord' | 'medications'>): boolean {
-  const fieldNames = Object.keys(EMPTY_MEDICAL_RECORD) as (keyof MedicalRecord)[];
-  const hasEnteredField = fieldNames
-    .filter(name => name !== 'updatedAt')
-    .some(name => {
-      const value = medicalRecord[name];
-      return Array.isArray(value) ? value.length > 0 : value !== EMPTY_MEDICAL_RECORD[name];
-    });
-  return hasEnteredField || medications.length > 0;
 }
 
 export function describeMedication({ name, dose, frequency }: Medication): MedicalEntry {

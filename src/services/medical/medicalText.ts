@@ -1,8 +1,7 @@
 import type { LockScreenMedicalId } from '../../device/Notifications';
+import { hasMedicalDetails, type MedicalData } from './medicalData';
 import {
   buildMedicalSections,
-  hasMedicalDetails,
-  type MedicalData,
   type MedicalFormatting,
   type MedicalSection,
   type MedicalSectionId,

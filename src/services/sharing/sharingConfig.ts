@@ -56,7 +56,3 @@ export function listEnabledFeatures(
   }
   return features;
 }
-
-export function isSharingOn(config: SharingConfig, status: IncomingSmsSupport): boolean {
-  return listEnabledFeatures(config, status).length > 0;
-}
