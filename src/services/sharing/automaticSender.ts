@@ -21,6 +21,8 @@ export interface AutomaticSend {
   /** Evaluated immediately before each message, because consent can end while locating. */
   listAllowedPhones(data: StoredData): string[];
   preferredSubscriptionId?: number | null;
+  /** Called for each recipient, without waiting for the others. */
+  onResult?(result: RecipientResult): void;
 }
 
 export type RecipientResult = DispatchResult & { phone: string };
@@ -41,7 +43,7 @@ export function createAutomaticSender(context: MessagingContext): AutomaticSende
   }
 
   async function dispatchMessage(
-    { listAllowedPhones, preferredSubscriptionId }: AutomaticSend,
+    { listAllowedPhones, preferredSubscriptionId, onResult }: AutomaticSend,
     { id, to: phone, reason }: PendingSend,
     body: string,
     fix: LocationFix | null,
@@ -61,7 +63,9 @@ export function createAutomaticSender(context: MessagingContext): AutomaticSende
     if (result.outcome === 'cancelled') {
       store.apply(removePendingSend(id));
     }
-    return { ...result, phone };
+    const recipientResult = { ...result, phone };
+    onResult?.(recipientResult);
+    return recipientResult;
   }
 
   async function sendLocation(send: AutomaticSend): Promise<RecipientResult[]> {

@@ -9,7 +9,7 @@ import type { Instant } from '../../storage/records/sharingState';
 import type { StoredData } from '../../storage/tables';
 import type { ScheduledTask } from '../alarmScheduler';
 import type { ServiceContext } from '../ServiceContext';
-import type { AutomaticSender } from './automaticSender';
+import type { AutomaticSender, RecipientResult } from './automaticSender';
 import { getCurrentInstant, toCurrentClockTime } from './instant';
 import { listLowBatteryContacts } from './sharingConfig';
 import { updateSharingState } from './sharingStateUpdates';
@@ -78,25 +78,30 @@ export function createLowBatteryTask(
     return Math.min(getNextAttemptTime(now), getNextPollTime(now));
   }
 
+  function recordResult({ phone, outcome }: RecipientResult): void {
+    if (outcome === 'sent' || outcome === 'unconfirmed') {
+      store.apply(
+        updateSharingState(({ lowBatteryNotifiedPhones }) => ({
+          lowBatteryNotifiedPhones: [...lowBatteryNotifiedPhones, phone],
+        })),
+      );
+    }
+  }
+
   async function runDueWork(): Promise<void> {
     const now = getCurrentInstant(clock);
     if (getNextAttemptTime(now) > now.time) {
       return;
     }
-    const results = await sender.sendLocation({
+    await sender.sendLocation({
       reason: 'low_battery',
       phones: listUnnotifiedPhones(store.getData()),
       claim: updateSharingState(() => ({ lastLowBatteryAttempt: now })),
       listAllowedPhones,
+      onResult: recordResult,
     });
-    const notifiedPhones = results
-      .filter(({ outcome }) => outcome === 'sent' || outcome === 'unconfirmed')
-      .map(({ phone }) => phone);
-    await store.apply(
-      updateSharingState(({ lowBatteryNotifiedPhones }) => ({
-        lowBatteryNotifiedPhones: [...lowBatteryNotifiedPhones, ...notifiedPhones],
-      })),
-    );
+    // The wake lock must last until the results are written.
+    await store.synchronize();
   }
 
   resetIfRecovered();

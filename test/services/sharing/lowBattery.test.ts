@@ -113,3 +113,14 @@ test('a text that is lost to a kill is sent later', async () => {
 
   expect(listLogOutcomes(phone)).toEqual(['failed', 'sent']);
 });
+
+test("a kill while another person's text is pending does not repeat a sent one", async () => {
+  const radioFaults = [{ to: DAVID.phone, effect: 'neverAnswer' as const }];
+  const phone = await startWithAlert({ batteryPercent: 9, radioFaults }, [ANNA.id, DAVID.id]);
+  await phone.advanceTime(10 * SECOND_MS);
+
+  await phone.kill();
+  await phone.advanceTime(HOUR_MS);
+
+  expect(listRecipients(phone)).toEqual([ANNA.phone, DAVID.phone, DAVID.phone]);
+});
