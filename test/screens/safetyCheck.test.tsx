@@ -200,8 +200,14 @@ describe('SIM choice', () => {
 });
 
 describe('storage', () => {
+  async function openFromUnreadablePill() {
+    const phone = await renderApp(FINDING_SETUPS.storageUnreadable);
+    await phone.tap(getButton(en.safety.findings.storageUnreadable));
+    return phone;
+  }
+
   test('Fix clears storageUnreadable and loads the SOS recipients', async () => {
-    const phone = await renderSafetyCheck(FINDING_SETUPS.storageUnreadable);
+    const phone = await openFromUnreadablePill();
     await phone.set({ isStorageReadFailing: false });
 
     await phone.tap(getFixButton('storageUnreadable'));
@@ -211,7 +217,7 @@ describe('storage', () => {
   });
 
   test('Fix says what to do if storage is still unreadable', async () => {
-    const phone = await renderSafetyCheck(FINDING_SETUPS.storageUnreadable);
+    const phone = await openFromUnreadablePill();
 
     await phone.tap(getFixButton('storageUnreadable'));
 

@@ -60,7 +60,12 @@ export const sosScenes: Scene[] = [
   {
     name: 'sos-storage-unreadable',
     setup: { state: { isStorageReadFailing: true } },
-    open: openStatus,
+    async open(context) {
+      // `holdSosButton` waits for a stored event, and this one is never written.
+      await pressSosButton(context.page);
+      await expect(getButton(context, context.t('sos.status.safe'))).toBeVisible();
+      await context.page.mouse.up();
+    },
   },
   {
     name: 'sos-ended-pill',
