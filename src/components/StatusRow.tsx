@@ -10,6 +10,7 @@ import { RowText } from './RowText';
 
 /** With less width than this for the text, the action wraps onto its own line. */
 const MIN_TEXT_WIDTH_EM = 9;
+const MAX_BASIS_FRACTION = 0.75;
 
 const TONES = {
   success: { icon: 'check-circle', iconColor: 'accentText', detailColor: 'secondaryText' },
@@ -54,7 +55,7 @@ export const StatusRow = memo(function StatusRowView({
   );
 });
 
-const useStyles = createStyleHook(({ fontSizes }) => ({
+const useStyles = createStyleHook(({ fontSizes, contentWidth }) => ({
   card: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -66,8 +67,8 @@ const useStyles = createStyleHook(({ fontSizes }) => ({
   },
   summary: {
     flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: fontSizes.body * MIN_TEXT_WIDTH_EM,
+    // Not `flexShrink`: Yoga ignores the basis of a lone child that can both grow and shrink.
+    flexBasis: Math.min(fontSizes.body * MIN_TEXT_WIDTH_EM, contentWidth * MAX_BASIS_FRACTION),
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
