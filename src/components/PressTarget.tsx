@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useContext, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { TARGET_SIZES } from '../constants/touch';
 import { ModalRegistryContext } from '../hooks/useModal';
@@ -7,6 +7,7 @@ import { useRequiredContext } from '../hooks/useRequiredContext';
 import { useServices } from '../hooks/useServices';
 import { useTheme } from '../hooks/useTheme';
 import { speakControlLabel } from '../services/speech';
+import { IsScrollableContext } from './ScrollGestureArea';
 
 export interface PressTargetProps {
   /** The accessible name, which is also spoken when that setting is on. */
@@ -42,6 +43,7 @@ export function PressTarget({
   const services = useServices();
   const { isReduceMotionEnabled } = useTheme();
   const { lastPressedViewRef } = useRequiredContext(ModalRegistryContext);
+  const isInScrollableArea = useContext(IsScrollableContext);
   const viewRef = useRef<View>(null);
   const isPendingRef = useRef(false);
 
@@ -69,7 +71,7 @@ export function PressTarget({
     }
   }
 
-  const { isPressed, handlers } = usePressHandlers(handlePress, repeatGroup);
+  const { isPressed, handlers } = usePressHandlers(handlePress, isInScrollableArea, repeatGroup);
   const pressedStyle = isReduceMotionEnabled ? styles.dimmed : styles.scaled;
 
   return (

@@ -13,7 +13,11 @@ function getTouchPoint({ nativeEvent }: GestureResponderEvent): Point {
  * Returns `View` handlers for a tremor-tolerant press. `Pressable` measures a slide from the
  * control's edge and cannot veto a press by its start time, so this uses the responder system.
  */
-export function usePressHandlers(onPress: () => void, repeatGroup?: string) {
+export function usePressHandlers(
+  onPress: () => void,
+  isInScrollableArea: boolean,
+  repeatGroup?: string,
+) {
   const { pressDebouncer } = useServices();
   const [isPressed, setIsPressed] = useState(false);
   /** `null` while no touch is down, or the touch is a bounce. */
@@ -32,8 +36,9 @@ export function usePressHandlers(onPress: () => void, repeatGroup?: string) {
         startPointRef.current = point;
         setIsPressed(true);
       }
-      // `true` stops a native ScrollView from taking the touch. See `ScrollGestureArea`.
-      return true;
+      // `true` stops a native ScrollView from taking the touch: see `ScrollGestureArea`. On
+      // Android it also cancels every gesture, such as another finger's hold on SOS.
+      return isInScrollableArea;
     },
     onResponderRelease(event: GestureResponderEvent) {
       const startPoint = startPointRef.current;

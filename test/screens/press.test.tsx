@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp, type RenderedPhone } from '../support/renderApp';
 
 async function touchButton(phone: RenderedPhone, name: string, { startX = 0, endX = startX } = {}) {
@@ -38,6 +38,15 @@ it('cancels a press that slides far away', async () => {
   const phone = await renderApp();
   await touchButton(phone, 'Anna', { endX: 150 });
   expect(screen.queryByRole('heading', { name: 'Anna' })).toBeNull();
+});
+
+it('leaves native gestures running when the button beside SOS is touched', async () => {
+  await renderApp();
+  const { onResponderGrant } = screen.getByRole('button', { name: 'Medical ID' }).props;
+  const blocksNativeResponder = await act(async () =>
+    onResponderGrant({ nativeEvent: { pageX: 0, pageY: 0 } }),
+  );
+  expect(blocksNativeResponder).toBe(false);
 });
 
 it('accepts a quickly repeated digit on the PIN keypad', async () => {
