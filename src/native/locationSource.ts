@@ -1,14 +1,13 @@
 import { LAST_KNOWN_FIX_MAX_AGE_MS } from '../constants/limits';
+import {
+  RELAXED_ACCURACY_DELAY_MS,
+  RELAXED_ACCURACY_M,
+  TARGET_ACCURACY_M,
+} from '../constants/location';
 import { SECOND_MS } from '../constants/time';
 import type { Clock } from '../device/Clock';
 import type { LocationFix, LocationSource } from '../device/LocationSource';
 import NativeLocation, { type NativeFix } from './specs/NativeLocation';
-
-const TARGET_ACCURACY_M = 50;
-
-/** Indoors only a Wi-Fi fix arrives, and waiting for GPS until the timeout would delay help. */
-const RELAXED_ACCURACY_M = 150;
-const RELAXED_ACCURACY_DELAY_MS = 4 * SECOND_MS;
 
 /** A provider can replay a cached fix to a new listener. */
 const FRESH_FIX_MAX_AGE_MS = 30 * SECOND_MS;

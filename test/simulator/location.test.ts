@@ -23,6 +23,26 @@ test('a fresh fix carries the time of its arrival', async () => {
   });
 });
 
+test.each([
+  [50, 1000],
+  [150, 4000],
+  [800, LOCATION_FIX_TIMEOUT_MS],
+])(
+  'a fix within %d m that arrives after 1 s ends the search at %d ms',
+  async (accuracyM, endMs) => {
+    const { phone, device } = await startBarePhone({
+      state: { fix: { ...POSITION, accuracyM, afterMs: 1000 } },
+    });
+
+    const result = device.location
+      .getFix(LOCATION_FIX_TIMEOUT_MS)
+      .then(fix => [fix.accuracyM, device.clock.getTime() - START_TIME]);
+    await phone.advanceTime(LOCATION_FIX_TIMEOUT_MS);
+
+    expect(await result).toEqual([accuracyM, endMs]);
+  },
+);
+
 test('a search that times out falls back to the last known fix', async () => {
   const { phone } = await startBarePhone({
     state: { fix: null, lastKnownFix: { ...POSITION, ageMs: MINUTE_MS } },

@@ -1,4 +1,9 @@
 import { LAST_KNOWN_FIX_MAX_AGE_MS } from '../../../src/constants/limits';
+import {
+  RELAXED_ACCURACY_DELAY_MS,
+  RELAXED_ACCURACY_M,
+  TARGET_ACCURACY_M,
+} from '../../../src/constants/location';
 import type { LocationFix, LocationSource } from '../../../src/device/LocationSource';
 import type { Unsubscribe } from '../../../src/device/Unsubscribe';
 import type { Position } from '../PhoneConfig';
@@ -13,6 +18,14 @@ function approximatePosition({ lat, lng }: Position): Position {
     lng: Number(lng.toFixed(2)),
     accuracyM: APPROXIMATE_ACCURACY_M,
   };
+}
+
+/** How long a search waits for a better fix than one of `accuracyM`. */
+function getMinSearchDurationMs(accuracyM: number): number {
+  if (accuracyM <= TARGET_ACCURACY_M) {
+    return 0;
+  }
+  return accuracyM <= RELAXED_ACCURACY_M ? RELAXED_ACCURACY_DELAY_MS : Infinity;
 }
 
 export function createLocationSource(system: PhoneSystem, process: AppProcess): LocationSource {
@@ -47,10 +60,15 @@ export function createLocationSource(system: PhoneSystem, process: AppProcess): 
   }
 
   function searchForFix(timeoutMs: number, resolve: (fix: LocationFix | null) => void): void {
+    const startTime = scheduler.getTime();
+    let freshFix: LocationFix | null = null;
     let cancelArrival: Unsubscribe | undefined;
     scheduleArrival();
     const unsubscribe = process.fixChange.subscribe(scheduleArrival);
-    const cancelTimeout = scheduler.schedule(timeoutMs, () => finishSearch(getLastKnownFix()));
+    const cancelTimeout = scheduler.schedule(timeoutMs, () =>
+      finishSearch(freshFix ?? getLastKnownFix()),
+    );
+    const cancelRelaxTimer = scheduler.schedule(RELAXED_ACCURACY_DELAY_MS, finishIfAccurate);
 
     function scheduleArrival(): void {
       cancelArrival?.();
@@ -63,13 +81,26 @@ export function createLocationSource(system: PhoneSystem, process: AppProcess): 
     function receivePosition(position: Position): void {
       if (process.isAlive() && hasLocationAccess() && !isReceiverSuspended()) {
         state.setState({ lastKnownFix: { ...position, measuredAt: scheduler.getTime() } });
-        finishSearch(createFix(position, 0, false));
+        freshFix = createFix(position, 0, false);
+        finishIfAccurate();
+      }
+    }
+
+    function finishIfAccurate(): void {
+      if (freshFix === null) {
+        return;
+      }
+      const isAccurate =
+        scheduler.getTime() - startTime >= getMinSearchDurationMs(freshFix.accuracyM);
+      if (isAccurate || !state.getState().isLocationPrecise) {
+        finishSearch(freshFix);
       }
     }
 
     function finishSearch(fix: LocationFix | null): void {
       cancelArrival?.();
       cancelTimeout();
+      cancelRelaxTimer();
       unsubscribe();
       resolve(fix);
     }
