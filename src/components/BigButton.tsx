@@ -1,10 +1,12 @@
 import { memo, useContext } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColorName } from '../constants/palettes';
-import { RADII, SPACING } from '../constants/theme';
+import { RADII, SPACING, type Theme } from '../constants/theme';
 import { TARGET_SIZES } from '../constants/touch';
 import type { TextVariant } from '../constants/typography';
 import { useTheme } from '../hooks/useTheme';
+import { estimateLongestWordWidth } from '../utils/textWidth';
+import { getCellWidth } from '../utils/tileLayout';
 import { AppText } from './AppText';
 import { IsInButtonRowContext } from './ButtonRow';
 import { Icon, type IconName } from './Icon';
@@ -33,6 +35,17 @@ const TEXT_VARIANTS: Record<keyof typeof TARGET_SIZES, TextVariant> = {
   large: 'title',
 };
 
+const ICON_SIZE = 30;
+
+/** The icon is omitted if it would shrink the label below this fraction of its size. */
+const MIN_LABEL_SCALE = 0.85;
+
+function fitsHalfRowWithIcon(theme: Theme, label: string, variant: TextVariant): boolean {
+  const rowWidth = theme.isLandscape ? theme.sideControlsWidth : theme.contentWidth;
+  const labelWidth = getCellWidth(rowWidth, 2) - ICON_SIZE * theme.sizeScale - 3 * SPACING.gap;
+  return estimateLongestWordWidth(label, theme.fontSizes[variant] * MIN_LABEL_SCALE) <= labelWidth;
+}
+
 export interface BigButtonProps extends Pick<
   PressTargetProps,
   'label' | 'onPress' | 'isDisabled' | 'isSecret' | 'hasInitialFocus' | 'repeatGroup'
@@ -54,8 +67,10 @@ export const BigButton = memo(function BigButtonView({
   style,
   ...pressProps
 }: BigButtonProps) {
-  const { colors, sizeScale } = useTheme();
+  const theme = useTheme();
+  const { colors, sizeScale } = theme;
   const isInRow = useContext(IsInButtonRowContext);
+  const hasRoomForIcon = !isInRow || fitsHalfRowWithIcon(theme, label, TEXT_VARIANTS[size]);
   const { background, border, text } = pressProps.isDisabled
     ? DISABLED_COLORS
     : VARIANT_COLORS[variant];
@@ -75,7 +90,7 @@ export const BigButton = memo(function BigButtonView({
         style,
       ]}
     >
-      {icon && <Icon name={icon} size={30} color={text} />}
+      {icon && hasRoomForIcon && <Icon name={icon} size={ICON_SIZE} color={text} />}
       <AppText
         variant={TEXT_VARIANTS[size]}
         color={text}

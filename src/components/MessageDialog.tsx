@@ -4,7 +4,8 @@ import { Dialog, Portal } from 'react-native-paper';
 import { RADII, SPACING } from '../constants/theme';
 import type { MessageOptions } from '../hooks/useDialogs';
 import { useModal } from '../hooks/useModal';
-import { createStyleHook } from '../hooks/useTheme';
+import { createStyleHook, useTheme } from '../hooks/useTheme';
+import { ButtonRow } from './ButtonRow';
 import { PinnedArea } from './PinnedArea';
 import { ScreenTitle } from './ScreenTitle';
 import { ScrollArea } from './ScrollArea';
@@ -20,6 +21,7 @@ interface MessageDialogProps extends MessageOptions {
 /** A tap outside does not dismiss it, because a stray touch must not answer a question. */
 export function MessageDialog({ title, message, onDismiss, children }: MessageDialogProps) {
   const styles = useStyles();
+  const { isLandscape } = useTheme();
   useModal(onDismiss);
   return (
     <Portal>
@@ -34,7 +36,7 @@ export function MessageDialog({ title, message, onDismiss, children }: MessageDi
           <ScrollArea>
             <ScreenTitle title={title} subtitle={message} variant="button" />
           </ScrollArea>
-          <PinnedArea>{children}</PinnedArea>
+          <PinnedArea>{isLandscape ? <ButtonRow>{children}</ButtonRow> : children}</PinnedArea>
         </View>
       </Dialog>
     </Portal>

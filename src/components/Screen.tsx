@@ -5,7 +5,7 @@ import { Paragraph } from './Paragraph';
 import { ScreenFrame, type ScreenControlProps } from './ScreenFrame';
 import { ScreenTitle } from './ScreenTitle';
 import { ScrollArea } from './ScrollArea';
-import { SideHeader } from './SideHeader';
+import { SideTitle } from './SideTitle';
 
 interface ScreenProps extends ScreenControlProps {
   /** Omit it only if `children` contain a heading. */
@@ -25,11 +25,7 @@ export function Screen({
   ...controlProps
 }: ScreenProps) {
   const hasSideTitle = useTheme().isLandscape && title !== undefined && !actions;
-  const sideTitle = hasSideTitle && (
-    <SideHeader>
-      <ScreenTitle title={title} />
-    </SideHeader>
-  );
+  const sideTitle = hasSideTitle && <SideTitle title={title} />;
   return (
     <ScreenFrame {...controlProps} actions={actions || sideTitle}>
       <ScrollArea contentStyle={contentStyle}>

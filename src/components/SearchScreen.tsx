@@ -4,12 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { TARGET_SIZES } from '../constants/touch';
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { useServices } from '../hooks/useServices';
+import { useTheme } from '../hooks/useTheme';
 import { createSearchIndex } from '../utils/search';
 import { EmptyState } from './EmptyState';
 import { PagedList, type PagedListProps } from './PagedList';
 import { PinnedArea } from './PinnedArea';
 import { ScreenFrame, type ScreenControlProps } from './ScreenFrame';
 import { ScreenTitle } from './ScreenTitle';
+import { SideTitle } from './SideTitle';
 import { TextBox } from './TextBox';
 
 /** After the list's first paint, and before a finger can reach the keyboard. */
@@ -17,7 +19,7 @@ const INDEXING_DELAY_MS = 300;
 
 interface SearchScreenProps<Item>
   extends
-    ScreenControlProps,
+    Omit<ScreenControlProps, 'actions'>,
     Pick<PagedListProps<Item>, 'items' | 'getKey' | 'renderItem' | 'minRowHeight'> {
   title: string;
   /** Must be a stable function. */
@@ -39,6 +41,7 @@ export function SearchScreen<Item>({
 }: SearchScreenProps<Item>) {
   const { t } = useTranslation();
   const { clock } = useServices().device;
+  const { isLandscape } = useTheme();
   const isKeyboardOpen = useKeyboardHeight() > 0;
   const [query, setQuery] = useState('');
   const searchIndex = useMemo(
@@ -57,11 +60,13 @@ export function SearchScreen<Item>({
     />
   );
   return (
-    <ScreenFrame {...controlProps}>
+    <ScreenFrame {...controlProps} actions={isLandscape && <SideTitle title={title} />}>
       <PinnedArea>
-        <View style={isKeyboardOpen && styles.hidden}>
-          <ScreenTitle title={title} />
-        </View>
+        {!isLandscape && (
+          <View style={isKeyboardOpen && styles.hidden}>
+            <ScreenTitle title={title} />
+          </View>
+        )}
         <TextBox
           label={t('common.search')}
           placeholder={t('common.search')}

@@ -4,7 +4,9 @@ import { BigButton } from '../../components/BigButton';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { ScreenTitle } from '../../components/ScreenTitle';
+import { SideTitle } from '../../components/SideTitle';
 import { useIsSetupLocked } from '../../hooks/useIsSetupLocked';
+import { useTheme } from '../../hooks/useTheme';
 import { AppPage } from './AppPage';
 import { useLaunchApp } from './useLaunchApp';
 
@@ -13,6 +15,8 @@ export function MoreAppsScreen() {
   const navigation = useNavigation();
   const isSetupLocked = useIsSetupLocked();
   const launchApp = useLaunchApp();
+  const { isLandscape } = useTheme();
+  const title = t('apps.moreApps.title');
 
   const editButton = (
     <BigButton
@@ -29,9 +33,9 @@ export function MoreAppsScreen() {
     />
   );
   return (
-    <ScreenFrame barAction={editButton}>
+    <ScreenFrame actions={isLandscape && <SideTitle title={title} />} barAction={editButton}>
       <AppPage
-        header={<ScreenTitle title={t('apps.moreApps.title')} />}
+        header={isLandscape ? undefined : <ScreenTitle title={title} />}
         emptyState={emptyState}
         onAppPress={launchApp}
       />
