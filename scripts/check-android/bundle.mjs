@@ -8,11 +8,37 @@ const FORBIDDEN_SOURCE_PATTERN = /^(bench|dev|test)\/|node_modules\/(react-nativ
 const KEEP_FILE = `${SOURCE_DIRECTORY}/release/res/raw/app_porchlight_keep.xml`;
 const HERMESC_DIRECTORIES = { darwin: 'osx-bin', linux: 'linux64-bin', win32: 'win64-bin' };
 
-function findForbiddenSources(sourceMapFile) {
-  return JSON.parse(readText(sourceMapFile))
-    .sources.map(source => path.relative('.', source))
-    .filter(source => FORBIDDEN_SOURCE_PATTERN.test(source))
-    .map(source => `${source} is in the Android bundle`);
+/** Node and Chromium have these APIs, so no test notices that Hermes lacks them. */
+const UNSUPPORTED_CALL_PATTERN =
+  /\b(Intl\.(?!Collator|DateTimeFormat|NumberFormat|getCanonicalLocales)\w+|structuredClone|crypto\.\w+)(?=\()/g;
+
+/** i18next falls back to one/other plurals, and React Native has its own `structuredClone`. */
+const EXEMPT_SOURCE_PATTERN = /^node_modules\/(i18next|react-native)\//;
+
+const COMMENT_LINE_PATTERN = /^ *(\/\/|\*).*/gm;
+
+function listSources(sourceMapFile) {
+  const { sources, sourcesContent } = JSON.parse(readText(sourceMapFile));
+  return sources.map((source, index) => ({
+    file: path.relative('.', source),
+    code: sourcesContent[index].replace(COMMENT_LINE_PATTERN, ''),
+  }));
+}
+
+function findForbiddenSources(sources) {
+  return sources
+    .filter(({ file }) => FORBIDDEN_SOURCE_PATTERN.test(file))
+    .map(({ file }) => `${file} is in the Android bundle`);
+}
+
+function findUnsupportedCalls(sources) {
+  return sources
+    .filter(({ file }) => !EXEMPT_SOURCE_PATTERN.test(file))
+    .flatMap(({ file, code }) =>
+      [...new Set(code.match(UNSUPPORTED_CALL_PATTERN))].map(
+        name => `${file} calls ${name}, which Hermes lacks`,
+      ),
+    );
 }
 
 /** Android loads fonts from assets/fonts, so any font that Metro emits is a duplicate. */
@@ -55,5 +81,10 @@ export function checkBundle(outputDirectory) {
   ]);
   const sizeMb = statSync(compileBytecode(bundleFile)).size / 1e6;
   console.log(`Hermes bytecode: ${sizeMb.toFixed(2)} MB (target ${BYTECODE_TARGET_MB} MB)`);
-  return [...findForbiddenSources(sourceMapFile), ...findDuplicateFonts(outputDirectory)];
+  const sources = listSources(sourceMapFile);
+  return [
+    ...findForbiddenSources(sources),
+    ...findUnsupportedCalls(sources),
+    ...findDuplicateFonts(outputDirectory),
+  ];
 }
