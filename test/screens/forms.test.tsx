@@ -1,9 +1,10 @@
 import { ScrollView, View } from 'react-native';
 import { en } from '../../src/i18n/en';
+import { matchTitle } from '../support/accessibleNames';
 import { renderSettings } from '../support/renderApp';
 import { fillFields } from '../support/screenQueries';
 
-const LOCATION_SETTINGS = new RegExp(`^${en.settings.location.title},`);
+const LOCATION_SETTINGS = matchTitle(en.settings.location.title);
 
 const INVALID_FORMS = [
   { name: 'contact', path: [/^People/, 'Add'], submitLabel: 'Save', error: 'Enter a name.' },

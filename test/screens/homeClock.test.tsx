@@ -3,20 +3,20 @@ import { ANNA } from '../../dev/presets/people';
 import { HOUR_MS, MINUTE_MS } from '../../src/constants/time';
 import { renderApp } from '../support/renderApp';
 
-it('advances each minute', async () => {
+test('advances each minute', async () => {
   const phone = await renderApp();
   await phone.advanceTime(MINUTE_MS);
   expect(screen.getByText('14:26')).toBeVisible();
 });
 
-it("follows the phone's 12-hour setting", async () => {
+test("follows the phone's 12-hour setting", async () => {
   const phone = await renderApp();
   await phone.set({ is24HourClock: false });
   expect(screen.getByText('2:25')).toBeVisible();
   expect(screen.getByText('PM')).toBeVisible();
 });
 
-it('shows the current time and day after a resume', async () => {
+test('shows the current time and day after a resume', async () => {
   const phone = await renderApp();
   await phone.receiveCall(ANNA.phone);
   await phone.advanceTime(10 * HOUR_MS);
@@ -25,7 +25,7 @@ it('shows the current time and day after a resume', async () => {
   expect(screen.getByText('Friday')).toBeVisible();
 });
 
-it('follows a time zone change within the same minute', async () => {
+test('follows a time zone change within the same minute', async () => {
   const phone = await renderApp();
   await phone.set({ timeZone: 'Europe/London' });
   expect(screen.getByText('19:25')).toBeVisible();

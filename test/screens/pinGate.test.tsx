@@ -38,21 +38,21 @@ function isPromptShown(): boolean {
   return screen.queryByText('Enter the PIN') !== null;
 }
 
-it.each(SETUP_ROUTE_NAMES)('%s requires the PIN', async name => {
+test.each(SETUP_ROUTE_NAMES)('%s requires the PIN', async name => {
   await renderApp();
   await openRoute(name);
   expect(isPromptShown()).toBe(true);
   expect(screen.UNSAFE_queryByType(ROUTES[name].getComponent())).toBeNull();
 });
 
-it.each(Object.entries(PUBLIC_ROUTE_PARAMS))('%s opens without the PIN', async (name, params) => {
+test.each(Object.entries(PUBLIC_ROUTE_PARAMS))('%s opens without the PIN', async (name, params) => {
   await renderApp({ state: { permissions: { camera: false } } });
   await openRoute(name, params);
   expect(isPromptShown()).toBe(false);
   expect(screen.UNSAFE_queryByType(ROUTES[name].getComponent())).not.toBeNull();
 });
 
-it('locks again on reaching Home', async () => {
+test('locks again on reaching Home', async () => {
   const phone = await renderApp();
   await openRoute('PinSettings');
   await phone.enterPin(SAMPLE_PIN);
@@ -62,7 +62,7 @@ it('locks again on reaching Home', async () => {
   expect(isPromptShown()).toBe(true);
 });
 
-it("keeps a form's draft through an idle relock", async () => {
+test("keeps a form's draft through an idle relock", async () => {
   const phone = await renderApp();
   await openRoute('ContactEditor', {});
   await phone.enterPin(SAMPLE_PIN);
@@ -73,7 +73,7 @@ it("keeps a form's draft through an idle relock", async () => {
   expect(screen.getByDisplayValue('Rosa')).toBeVisible();
 });
 
-it("closes a setup screen's dialog on a relock", async () => {
+test("closes a setup screen's dialog on a relock", async () => {
   const phone = await renderApp();
   await openRoute('PinSettings');
   await phone.enterPin(SAMPLE_PIN);
@@ -83,7 +83,7 @@ it("closes a setup screen's dialog on a relock", async () => {
   expect(phone.getStoredData().settings.pinHash).not.toBeNull();
 });
 
-it('removes the PIN after a confirmation', async () => {
+test('removes the PIN after a confirmation', async () => {
   const phone = await renderApp();
   await openRoute('PinSettings');
   await phone.enterPin(SAMPLE_PIN);
@@ -98,7 +98,7 @@ describe('choosing a PIN', () => {
     return phone;
   }
 
-  it('sets it once it is repeated', async () => {
+  test('sets it once it is repeated', async () => {
     const phone = await openPinEditor();
     await phone.enterPin('112233');
     await phone.enterPin('112233');
@@ -108,7 +108,7 @@ describe('choosing a PIN', () => {
     expect(screen.getByText('A PIN is set')).toBeVisible();
   });
 
-  it('sets nothing when the repeat differs', async () => {
+  test('sets nothing when the repeat differs', async () => {
     const phone = await openPinEditor();
     await phone.enterPin('1122');
     await phone.enterPin('1123');
@@ -116,7 +116,7 @@ describe('choosing a PIN', () => {
     expect(phone.getStoredData().settings.pinHash).toBeNull();
   });
 
-  it('refuses three digits with the reason', async () => {
+  test('refuses three digits with the reason', async () => {
     const phone = await openPinEditor();
     await phone.enterPin('123');
     expect(screen.getByText('A PIN has 4 to 6 digits.')).toBeVisible();

@@ -8,7 +8,7 @@ async function touchButton(phone: RenderedPhone, name: string, { startX = 0, end
   await phone.advanceTime(0);
 }
 
-it('places no call on a double tap of a face', async () => {
+test('places no call on a double tap of a face', async () => {
   const phone = await renderApp();
   await touchButton(phone, 'Anna');
   await phone.advanceTime(200);
@@ -16,7 +16,7 @@ it('places no call on a double tap of a face', async () => {
   expect(phone.log()).toEqual([]);
 });
 
-it('treats a long burst of bounces as one press', async () => {
+test('treats a long burst of bounces as one press', async () => {
   const phone = await renderApp();
   await touchButton(phone, 'Anna');
   for (let bounceCount = 0; bounceCount < 6; bounceCount += 1) {
@@ -26,7 +26,7 @@ it('treats a long burst of bounces as one press', async () => {
   expect(phone.log()).toEqual([]);
 });
 
-it('accepts a deliberate second tap', async () => {
+test('accepts a deliberate second tap', async () => {
   const phone = await renderApp();
   await touchButton(phone, 'Anna');
   await phone.advanceTime(400);
@@ -34,13 +34,13 @@ it('accepts a deliberate second tap', async () => {
   expect(phone.log()).toMatchObject([{ kind: 'call' }]);
 });
 
-it('cancels a press that slides far away', async () => {
+test('cancels a press that slides far away', async () => {
   const phone = await renderApp();
   await touchButton(phone, 'Anna', { endX: 150 });
   expect(screen.queryByRole('heading', { name: 'Anna' })).toBeNull();
 });
 
-it('leaves native gestures running when the button beside SOS is touched', async () => {
+test('leaves native gestures running when the button beside SOS is touched', async () => {
   await renderApp();
   const { onResponderGrant } = screen.getByRole('button', { name: 'Medical ID' }).props;
   const blocksNativeResponder = await act(async () =>
@@ -49,7 +49,7 @@ it('leaves native gestures running when the button beside SOS is touched', async
   expect(blocksNativeResponder).toBe(false);
 });
 
-it('accepts a quickly repeated digit on the PIN keypad', async () => {
+test('accepts a quickly repeated digit on the PIN keypad', async () => {
   const phone = await renderApp();
   await touchButton(phone, 'Settings');
   await phone.advanceTime(400);
@@ -65,19 +65,19 @@ describe('spoken names', () => {
     return phone.getSpeech().map(({ text }) => text);
   }
 
-  it('are off by default', async () => {
+  test('are off by default', async () => {
     const phone = await renderApp();
     await touchButton(phone, 'Anna');
     expect(listSpokenTexts(phone)).toEqual([]);
   });
 
-  it('include the time and date for the clock', async () => {
+  test('include the time and date for the clock', async () => {
     const phone = await renderApp({ data });
     await phone.tapButtons(/^It is/);
     expect(listSpokenTexts(phone)).toEqual(['It is 14:25, Thursday January 7']);
   });
 
-  it('exclude the digits of the PIN', async () => {
+  test('exclude the digits of the PIN', async () => {
     const phone = await renderApp({ data });
     await phone.tapButtons('Settings', '1');
     expect(listSpokenTexts(phone)).toEqual(['Settings']);

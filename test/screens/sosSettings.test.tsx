@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { ANNA, DAVID, PRIYA, TOM } from '../../dev/presets/people';
+import type { AccessibleName } from '../support/accessibleNames';
 import { renderSettings } from '../support/renderApp';
-import { fillFields, getButton, queryButton, type AccessibleName } from '../support/screenQueries';
+import { fillFields, getButton, queryButton } from '../support/screenQueries';
 import { createRecipients } from '../support/sosHold';
 
 function renderSosSettings(buttonName?: AccessibleName, data = {}) {

@@ -21,12 +21,12 @@ describe('alarm scheduler', () => {
     return { phone, runDueWork };
   }
 
-  it('sets the alarm for the earliest task', async () => {
+  test('sets the alarm for the earliest task', async () => {
     const { phone } = await startScheduler([5 * MINUTE_MS, MINUTE_MS]);
     expect(phone.getAlarmTime()).toBe(phone.getTime() + MINUTE_MS);
   });
 
-  it('runs its tasks while a storage write hangs', async () => {
+  test('runs its tasks while a storage write hangs', async () => {
     const { phone, runDueWork } = await startScheduler([MINUTE_MS]);
     await phone.injectFault({ method: 'storage.setMany', effect: 'hang' });
     phone.getServices().store.apply(updateSettings({ palette: 'light' }));
@@ -36,7 +36,7 @@ describe('alarm scheduler', () => {
 });
 
 describe('incoming SMS router', () => {
-  it.each(['DE', 'AT', 'BR'])(
+  test.each(['DE', 'AT', 'BR'])(
     'recognises a foreign sender without "+" on a %s SIM',
     async region => {
       const phone = await startPhone({ state: { region, simCards: [{ ...FIRST_SIM, region }] } });

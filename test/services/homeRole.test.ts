@@ -4,34 +4,34 @@ import { releaseHomeRole, requestHomeRole } from '../../src/services/apps/homeRo
 import { requestReturnShortcut } from '../../src/services/apps/returnShortcut';
 import { startPhone, type TestPhone } from '../support/startPhone';
 
-const NEVER_DEFAULT: PhoneSetup = {
+const NO_ROLE_SETUP: PhoneSetup = {
   data: { settings: { expectsDefaultHome: false } },
   state: { isDefaultHome: false },
 };
 
-function getExpectation(phone: TestPhone): boolean {
+function isHomeRoleExpected(phone: TestPhone): boolean {
   return phone.getStoredData().settings.expectsDefaultHome;
 }
 
 describe('expectsDefaultHome', () => {
   test.each([true, false])('becomes %s with that answer to the role dialog', async isAccepted => {
-    const phone = await startPhone(NEVER_DEFAULT);
+    const phone = await startPhone(NO_ROLE_SETUP);
     requestHomeRole(phone.getServices());
     await phone.answerPrompt('homeRole', isAccepted);
-    expect(getExpectation(phone)).toBe(isAccepted);
+    expect(isHomeRoleExpected(phone)).toBe(isAccepted);
   });
 
   test('is set at start-up when the role is held', async () => {
-    const phone = await startPhone({ ...NEVER_DEFAULT, state: { isDefaultHome: true } });
-    expect(getExpectation(phone)).toBe(true);
+    const phone = await startPhone({ ...NO_ROLE_SETUP, state: { isDefaultHome: true } });
+    expect(isHomeRoleExpected(phone)).toBe(true);
   });
 
   test("is set on resume when the role was granted in Android's settings", async () => {
-    const phone = await startPhone(NEVER_DEFAULT);
+    const phone = await startPhone(NO_ROLE_SETUP);
     await phone.pressHome();
     await phone.set({ isDefaultHome: true });
     await phone.pressHome();
-    expect(getExpectation(phone)).toBe(true);
+    expect(isHomeRoleExpected(phone)).toBe(true);
   });
 
   test('stays set when a crash costs the role', async () => {
@@ -39,14 +39,14 @@ describe('expectsDefaultHome', () => {
     await phone.kill();
     await phone.set({ isDefaultHome: false });
     await phone.openApp();
-    expect(getExpectation(phone)).toBe(true);
+    expect(isHomeRoleExpected(phone)).toBe(true);
   });
 
   test('is cleared when the role is released', async () => {
     const phone = await startPhone();
     releaseHomeRole(phone.getServices());
     await phone.answerPrompt('homeChooser', false);
-    expect(getExpectation(phone)).toBe(false);
+    expect(isHomeRoleExpected(phone)).toBe(false);
   });
 
   test('is cleared when the process dies during the release', async () => {
@@ -56,7 +56,7 @@ describe('expectsDefaultHome', () => {
     await phone.set({ isDefaultHome: false });
     await phone.kill();
     await phone.openApp();
-    expect(getExpectation(phone)).toBe(false);
+    expect(isHomeRoleExpected(phone)).toBe(false);
   });
 
   test('is set again when the home chooser is dismissed', async () => {
@@ -64,13 +64,13 @@ describe('expectsDefaultHome', () => {
     releaseHomeRole(phone.getServices());
     await phone.advanceTime(0);
     await phone.pressBack();
-    expect(getExpectation(phone)).toBe(true);
+    expect(isHomeRoleExpected(phone)).toBe(true);
   });
 
   test('is set again when the phone has no home chooser', async () => {
     const phone = await startPhone({ state: { missingSystemApps: ['homeChooser'] } });
     await releaseHomeRole(phone.getServices());
-    expect(getExpectation(phone)).toBe(true);
+    expect(isHomeRoleExpected(phone)).toBe(true);
   });
 });
 

@@ -1,6 +1,6 @@
 import { startPhone } from '../support/startPhone';
 
-it('deletes a photo once its record is removed', async () => {
+test('deletes a photo once its record is removed', async () => {
   const { store, device } = (await startPhone()).getServices();
   const [removedContact, ...contacts] = store.getData().contacts;
   await store.commit(() => ({ contacts }));
@@ -9,13 +9,13 @@ it('deletes a photo once its record is removed', async () => {
   expect(fileNames).toEqual(expect.arrayContaining(contacts.map(contact => contact.photoUri)));
 });
 
-it('keeps the photo when the removal fails to save', async () => {
+test('keeps the photo when the removal fails to save', async () => {
   const phone = await startPhone({ state: { isStorageWriteFailing: true } });
   await expect(phone.getServices().store.commit(() => ({ contacts: [] }))).rejects.toThrow();
   expect(phone.getDeviceCallCount('photos.deleteFiles')).toBe(0);
 });
 
-it('deletes unreferenced photos at start-up', async () => {
+test('deletes unreferenced photos at start-up', async () => {
   const phone = await startPhone({ data: { contacts: [], medicalRecord: { photoUri: null } } });
   expect(await phone.getDevice().photos.listFileNames()).toEqual([]);
 });

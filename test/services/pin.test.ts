@@ -28,7 +28,7 @@ async function startUnlockedPhone() {
 }
 
 describe('hash', () => {
-  it.each([24, 36])('accepts only the new PIN on API %i', async apiLevel => {
+  test.each([24, 36])('accepts only the new PIN on API %i', async apiLevel => {
     const phone = await startPhone({ state: { apiLevel } });
     await setPin(phone, '007007');
     expect(await verifyPin(phone, SAMPLE_PIN)).toBe(false);
@@ -36,14 +36,14 @@ describe('hash', () => {
     expect(await verifyPin(phone, '007007')).toBe(true);
   });
 
-  it('stores a different hash each time the same PIN is set', async () => {
+  test('stores a different hash each time the same PIN is set', async () => {
     const phone = await startPhone();
     const previousHash = phone.getStoredData().settings.pinHash;
     await setPin(phone, SAMPLE_PIN);
     expect(phone.getStoredData().settings.pinHash).not.toBe(previousHash);
   });
 
-  it('never stores the PIN itself', async () => {
+  test('never stores the PIN itself', async () => {
     const phone = await startPhone();
     await setPin(phone, '918273');
     expect(JSON.stringify(phone.getState().storage)).not.toContain('918273');
@@ -59,7 +59,7 @@ describe('lockout', () => {
     ['a clock set back', phone => phone.setTime(phone.getTime() - DAY_MS)],
   ];
 
-  it.each(interruptions)('rejects the correct PIN right after %s', async (_name, interrupt) => {
+  test.each(interruptions)('rejects the correct PIN right after %s', async (_name, interrupt) => {
     const phone = await startPhone();
     await failAttempts(phone, 5);
     await interrupt(phone);
@@ -67,7 +67,7 @@ describe('lockout', () => {
     expect(await verifyPin(phone, SAMPLE_PIN)).toBe(false);
   });
 
-  it.each(interruptions)('has ended 60 s after %s', async (_name, interrupt) => {
+  test.each(interruptions)('has ended 60 s after %s', async (_name, interrupt) => {
     const phone = await startPhone();
     await failAttempts(phone, 5);
     await interrupt(phone);
@@ -76,21 +76,21 @@ describe('lockout', () => {
     expect(await verifyPin(phone, SAMPLE_PIN)).toBe(true);
   });
 
-  it('still applies after 59.999 s', async () => {
+  test('still applies after 59.999 s', async () => {
     const phone = await startPhone();
     await failAttempts(phone, 5);
     await phone.advanceTime(MINUTE_MS - 1);
     expect(await verifyPin(phone, SAMPLE_PIN)).toBe(false);
   });
 
-  it('does not start when the fifth attempt is correct', async () => {
+  test('does not start when the fifth attempt is correct', async () => {
     const phone = await startPhone();
     await failAttempts(phone, 4);
     await verifyPin(phone, SAMPLE_PIN);
     expect(await verifyPin(phone, SAMPLE_PIN)).toBe(true);
   });
 
-  it('counts an attempt that is killed during verification', async () => {
+  test('counts an attempt that is killed during verification', async () => {
     const phone = await startPhone();
     await phone.injectFault({ method: 'keyDerivation.deriveKey', effect: 'killAfter' });
     phone.getServices().pin.verifyPin('0000');
@@ -100,7 +100,7 @@ describe('lockout', () => {
 });
 
 describe('setup session', () => {
-  it('ends 2 minutes after the last activity', async () => {
+  test('ends 2 minutes after the last activity', async () => {
     const { phone, setupSession, isUnlocked } = await startUnlockedPhone();
     await phone.advanceTime(MINUTE_MS);
     setupSession.recordActivity();
@@ -110,19 +110,19 @@ describe('setup session', () => {
     expect(isUnlocked()).toBe(false);
   });
 
-  it('ends when a PIN is set', async () => {
+  test('ends when a PIN is set', async () => {
     const { phone, isUnlocked } = await startUnlockedPhone();
     await setPin(phone, '4321');
     expect(isUnlocked()).toBe(false);
   });
 
-  it('ends when the app leaves the foreground', async () => {
+  test('ends when the app leaves the foreground', async () => {
     const { phone, isUnlocked } = await startUnlockedPhone();
     await phone.receiveCall('+12025550101');
     expect(isUnlocked()).toBe(false);
   });
 
-  it('lasts through a long visit to a picker that the app opened', async () => {
+  test('lasts through a long visit to a picker that the app opened', async () => {
     const { phone, setupSession, isUnlocked } = await startUnlockedPhone();
     setupSession.runWithSystemUi(() => phone.getDevice().photos.pickFromGallery());
     await phone.advanceTime(5 * MINUTE_MS);

@@ -4,17 +4,10 @@ import { saveBackup } from '../../src/services/backup/saveBackup';
 import { DEFAULT_SETTINGS } from '../../src/storage/records/settings';
 import { TABLE_NAMES } from '../../src/storage/tables';
 import { createJpegBase64, saveBackupFile } from '../support/backupFiles';
+import { createSchedule } from '../support/sharingFixtures';
 import { startPhone, type TestPhone } from '../support/startPhone';
 
-const SCHEDULE = {
-  id: 'schedule',
-  contactIds: ['anna'],
-  intervalMinutes: 60,
-  activeFrom: '09:00',
-  activeTo: '10:00',
-  enabled: true,
-  lastSentAt: 1000,
-};
+const SCHEDULE = createSchedule({ activeFrom: '09:00', activeTo: '10:00', lastSentAt: 1000 });
 
 async function setMedicalPhoto(phone: TestPhone, base64: string): Promise<void> {
   const { device, store } = phone.getServices();

@@ -3,9 +3,9 @@ import { createSetupHash } from '../../dev/browser/setupHash';
 import type { WindowPhone } from '../../dev/browser/windowPhone';
 import type { PhoneSetup } from '../../dev/presets/createInitialState';
 import { PRESS_DEBOUNCE_MS } from '../../src/constants/touch';
+import type { AccessibleName } from './accessibleNames';
 import type { AsyncMethods } from './AsyncMethods';
 import { getAppButton } from './browserQueries';
-import type { AccessibleName } from './screenQueries';
 import { START_TIME } from './startTime';
 
 interface PageControls {

@@ -4,8 +4,8 @@ import type { ReactTestInstance } from 'react-test-renderer';
 import { AppActivity } from '../../dev/AppActivity';
 import type { PhoneSetup } from '../../dev/presets/createInitialState';
 import { PRESS_DEBOUNCE_MS } from '../../src/constants/touch';
+import type { AccessibleName } from './accessibleNames';
 import { removeSetupPin } from './phoneSetups';
-import type { AccessibleName } from './screenQueries';
 import { createPhone } from './startPhone';
 
 /** No native view reports metrics under Jest, so the app's provider inherits these. */

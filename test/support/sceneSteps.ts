@@ -1,6 +1,5 @@
 import type { SceneContext } from '../browser/scenes/Scene';
-import { matchTitle } from './browserQueries';
-import type { AccessibleName } from './screenQueries';
+import { matchTitle, type AccessibleName } from './accessibleNames';
 
 /** Taps buttons in order. A string is a whole name, or the title of a row. */
 export function tapButtons({ phone }: SceneContext, ...names: AccessibleName[]): Promise<void> {

@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
-
-export type AccessibleName = string | RegExp;
+import type { AccessibleName } from './accessibleNames';
 
 export function getButton(name: AccessibleName): ReactTestInstance {
   return screen.getByRole('button', { name });

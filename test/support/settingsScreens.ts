@@ -1,7 +1,7 @@
 import type { PhoneSetup } from '../../dev/presets/createInitialState';
 import { en } from '../../src/i18n/en';
+import { matchTitle, type AccessibleName } from './accessibleNames';
 import { renderSettings, type RenderedPhone } from './renderApp';
-import type { AccessibleName } from './screenQueries';
 
 export function renderSafetyCheck(setup?: PhoneSetup): Promise<RenderedPhone> {
   return renderSettings(setup, /^Safety check/);
@@ -11,7 +11,7 @@ export function renderLocationSettings(
   setup?: PhoneSetup,
   ...buttonNames: AccessibleName[]
 ): Promise<RenderedPhone> {
-  return renderSettings(setup, new RegExp(`^${en.settings.location.title},`), ...buttonNames);
+  return renderSettings(setup, matchTitle(en.settings.location.title), ...buttonNames);
 }
 
 /** Opens the editor from People: for the contact called `name`, or for a new one if it is `null`. */

@@ -6,7 +6,7 @@ async function createFormatter(timeZone: string, is24HourClock = true) {
   return createDateFormatter(phone.getDevice().clock, 'en-GB', is24HourClock);
 }
 
-it.each([
+test.each([
   ['00:05', '12:05\u00a0AM'],
   ['09:30', '9:30\u00a0AM'],
   ['12:00', '12:00\u00a0PM'],
@@ -15,7 +15,7 @@ it.each([
   expect((await createFormatter('UTC', false)).formatIsoTime(isoTime)).toBe(expected);
 });
 
-it("formats an instant in the phone's time zone", async () => {
+test("formats an instant in the phone's time zone", async () => {
   const formatter = await createFormatter('Asia/Kolkata');
   const instant = Date.UTC(2027, 0, 7, 20, 0);
   expect(`${formatter.formatDate(instant)} ${formatter.formatTime(instant)}`).toBe(
@@ -23,7 +23,7 @@ it("formats an instant in the phone's time zone", async () => {
   );
 });
 
-it.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
+test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
   'keeps a calendar date in %s',
   async timeZone => {
     expect((await createFormatter(timeZone)).formatIsoDate('1938-03-12')).toBe('12 March 1938');

@@ -3,7 +3,7 @@ import { countSmsParts } from '../../src/utils/smsParts';
 import { normalizeLine } from '../../src/utils/text';
 
 describe('normalizeLine', () => {
-  it.each([
+  test.each([
     ['  Anna \n Marie\u00a0', 'Anna Marie'],
     ['\u202aAnna\u202c\u200b', 'Anna'],
     ['Zoe\u0308', 'Zoë'],
@@ -19,7 +19,7 @@ describe('createSearchIndex', () => {
     String,
   );
 
-  it.each([
+  test.each([
     ['OFF', 'Öffi'],
     ['  va   ca ', 'Ça va'],
     ['strasse', 'Straße'],
@@ -29,13 +29,13 @@ describe('createSearchIndex', () => {
     expect(filterNames(query)).toEqual([expected]);
   });
 
-  it('treats pattern characters as text', () => {
+  test('treats pattern characters as text', () => {
     expect(filterNames('.*')).toEqual([]);
   });
 });
 
 describe('countSmsParts', () => {
-  it.each([
+  test.each([
     ['a', 160, 1],
     ['a', 161, 2],
     ['a', 307, 3],

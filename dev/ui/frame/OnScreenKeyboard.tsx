@@ -11,7 +11,7 @@ function findFocusedField(appWindow: HTMLElement | null): HTMLElement | null {
   return appWindow?.querySelector('input:focus, textarea:focus') ?? null;
 }
 
-/** Takes up the room of a keyboard. Text is typed on the computer's own. */
+/** Occupies a keyboard's height. Input comes from the host's keyboard. */
 export function OnScreenKeyboard({
   appWindowRef,
 }: {

@@ -4,7 +4,7 @@ import { NOTIFICATION_ICONS } from '../surfaces/NotificationList';
 import { useNotifications, usePhoneState, useSystem } from '../usePhone';
 import { usePhoneTime, useTimeFormatter } from '../usePhoneTime';
 
-const LOW_BATTERY_PERCENT = 20;
+const LOW_BATTERY_ICON_PERCENT = 20;
 
 function getNetworkIcon({ isAirplaneModeOn, simCards, signal }: PhoneState): GlyphName {
   if (isAirplaneModeOn) {
@@ -20,7 +20,7 @@ function getBatteryIcon({ isCharging, batteryPercent }: PhoneState): GlyphName {
   if (isCharging) {
     return 'battery-charging';
   }
-  return (batteryPercent ?? 100) <= LOW_BATTERY_PERCENT ? 'battery-10' : 'battery-80';
+  return (batteryPercent ?? 100) <= LOW_BATTERY_ICON_PERCENT ? 'battery-10' : 'battery-80';
 }
 
 export function StatusBar() {

@@ -4,7 +4,7 @@ import { PanelHeader } from './PanelHeader';
 import { PeopleCard } from './PeopleCard';
 import { ProcessCard } from './ProcessCard';
 
-/** Plays the world outside the phone. */
+/** Controls the simulated phone's environment, and shows what the app sends. */
 export function Panel() {
   return (
     <aside className="panel" aria-label="Simulator controls">

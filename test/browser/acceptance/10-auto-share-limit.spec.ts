@@ -1,7 +1,7 @@
 import { ANNA, DAVID, PRIYA } from '../../../dev/presets/people';
 import { NO_PIN_SETTINGS } from '../../../dev/presets/samplePin';
 import { en } from '../../../src/i18n/en';
-import { matchTitle } from '../../support/browserQueries';
+import { matchTitle } from '../../support/accessibleNames';
 import { expect, test } from '../../support/browserTest';
 
 const RECIPIENTS = [ANNA, DAVID, PRIYA];

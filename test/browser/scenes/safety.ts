@@ -1,7 +1,8 @@
 import { SIM_PATCHES } from '../../../dev/phone/PhoneConfig';
 import type { PhoneSetup } from '../../../dev/presets/createInitialState';
 import type { FindingName } from '../../../src/services/safety/findings';
-import { getAppButton, matchSubstring } from '../../support/browserQueries';
+import { matchSubstring } from '../../support/accessibleNames';
+import { getAppButton } from '../../support/browserQueries';
 import {
   ANNA_AND_EMERGENCY_RECIPIENTS,
   FINDING_SETUPS,

@@ -1,9 +1,9 @@
 import { HOME_PEOPLE, ANNA, PRIYA } from '../../../dev/presets/people';
-import { getAppButton, matchSubstring } from '../../support/browserQueries';
+import { matchSubstring, type AccessibleName } from '../../support/accessibleNames';
+import { getAppButton } from '../../support/browserQueries';
 import { expect } from '../../support/browserTest';
 import { NO_PIN_SETUP, removeSetupPin } from '../../support/phoneSetups';
 import { openSettings, tapButtons } from '../../support/sceneSteps';
-import type { AccessibleName } from '../../support/screenQueries';
 import {
   getNewestEventState,
   getSosButton,
