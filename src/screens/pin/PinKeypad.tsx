@@ -84,6 +84,8 @@ export function PinKeypad({ onSubmit, error }: PinKeypadProps) {
 
 const useStyles = createStyleHook(({ colors, viewport }) => ({
   dots: {
+    // Takes the spare height, so that an error does not move the keys.
+    marginTop: 'auto',
     flexDirection: 'row',
     justifyContent: 'center',
     gap: SPACING.medium,
@@ -97,7 +99,6 @@ const useStyles = createStyleHook(({ colors, viewport }) => ({
     borderColor: colors.secondaryText,
   },
   filledDot: { borderColor: colors.accentText, backgroundColor: colors.accentText },
-  // Takes the spare height, so that an error does not move the keys.
-  errorArea: { flexGrow: 1, marginBottom: SPACING.tiny },
+  errorArea: { marginBottom: SPACING.tiny },
   key: { minHeight: Math.max(TARGET_SIZES.minimum, viewport.height / 10), paddingHorizontal: 0 },
 }));
