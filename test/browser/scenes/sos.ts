@@ -63,7 +63,7 @@ export const sosScenes: Scene[] = [
     async open(context) {
       // `holdSosButton` waits for a stored event, and this one is never written.
       await pressSosButton(context.page);
-      await expect(getButton(context, context.t('sos.status.safe'))).toBeVisible();
+      await expect(getAppButton(context.page, context.t('sos.status.safe'))).toBeVisible();
       await context.page.mouse.up();
     },
   },
@@ -73,7 +73,7 @@ export const sosScenes: Scene[] = [
     async open(context) {
       await startSos(context);
       await tapButtons(context, context.t('common.back'));
-      await expect(getButton(context, context.t('safety.pills.sosEnded'))).toBeVisible();
+      await expect(getAppButton(context.page, context.t('safety.pills.sosEnded'))).toBeVisible();
     },
   },
   {
