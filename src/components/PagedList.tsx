@@ -9,8 +9,8 @@ import { ScrollGestureArea } from './ScrollGestureArea';
 /** In viewport heights: the visible rows, and half a viewport above and below. */
 const WINDOW_SIZE = 2;
 
-/** The least height that a title, the Up and Down buttons and the bottom bar take from the rows. */
-const MIN_FRAME_HEIGHT = 3 * TARGET_SIZES.minimum;
+/** About the height that a title and the bottom bar take from the rows. */
+const FRAME_HEIGHT = 2 * TARGET_SIZES.regular;
 
 export interface PagedListProps<Item> {
   items: readonly Item[];
@@ -49,7 +49,7 @@ export function PagedList<Item>({
   scrollResetKey,
 }: PagedListProps<Item>) {
   const { viewport } = useTheme();
-  const rowAreaHeight = viewport.height - MIN_FRAME_HEIGHT - reservedHeight;
+  const rowAreaHeight = viewport.height - FRAME_HEIGHT - reservedHeight;
   const listRef = useRef<FlatList<Item>>(null);
   const pager = useScrollPager((offset, animated) =>
     listRef.current?.scrollToOffset({ offset, animated }),

@@ -7,7 +7,7 @@ import { useRequiredContext } from '../hooks/useRequiredContext';
 import { useServices } from '../hooks/useServices';
 import { useTheme } from '../hooks/useTheme';
 import { speakControlLabel } from '../services/speech';
-import { IsScrollableContext } from './ScrollGestureArea';
+import { IsScrollableRefContext } from './ScrollGestureArea';
 
 export interface PressTargetProps {
   /** The accessible name, which is also spoken when that setting is on. */
@@ -43,7 +43,7 @@ export function PressTarget({
   const services = useServices();
   const { isReduceMotionEnabled } = useTheme();
   const { lastPressedViewRef } = useRequiredContext(ModalRegistryContext);
-  const isInScrollableArea = useContext(IsScrollableContext);
+  const isInScrollableAreaRef = useContext(IsScrollableRefContext);
   const viewRef = useRef<View>(null);
   const isPendingRef = useRef(false);
 
@@ -71,7 +71,7 @@ export function PressTarget({
     }
   }
 
-  const { isPressed, handlers } = usePressHandlers(handlePress, isInScrollableArea, repeatGroup);
+  const { isPressed, handlers } = usePressHandlers(handlePress, isInScrollableAreaRef, repeatGroup);
   const pressedStyle = isReduceMotionEnabled ? styles.dimmed : styles.scaled;
 
   return (

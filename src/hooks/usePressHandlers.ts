@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef, useState, type RefObject } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import { PRESS_SLIDE_TOLERANCE_DP } from '../constants/touch';
 import { getDistance, type Point } from '../services/pressDebouncer';
@@ -15,7 +15,7 @@ function getTouchPoint({ nativeEvent }: GestureResponderEvent): Point {
  */
 export function usePressHandlers(
   onPress: () => void,
-  isInScrollableArea: boolean,
+  isInScrollableAreaRef: RefObject<boolean>,
   repeatGroup?: string,
 ) {
   const { pressDebouncer } = useServices();
@@ -38,7 +38,7 @@ export function usePressHandlers(
       }
       // `true` stops a native ScrollView from taking the touch: see `ScrollGestureArea`. On
       // Android it also cancels every gesture, such as another finger's hold on SOS.
-      return isInScrollableArea;
+      return isInScrollableAreaRef.current;
     },
     onResponderRelease(event: GestureResponderEvent) {
       const startPoint = startPointRef.current;
