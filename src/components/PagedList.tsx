@@ -72,8 +72,8 @@ export function PagedList<Item>({
         renderItem={renderRow}
         initialNumToRender={Math.max(1, Math.ceil(rowAreaHeight / minRowHeight))}
         windowSize={WINDOW_SIZE}
-        ListHeaderComponent={header}
-        ListEmptyComponent={emptyState}
+        ListHeaderComponent={header && <ScrollGestureArea>{header}</ScrollGestureArea>}
+        ListEmptyComponent={emptyState && <ScrollGestureArea>{emptyState}</ScrollGestureArea>}
         tabIndex={pager.isScrollable ? 0 : undefined}
         {...pager.scrollViewProps}
       />
