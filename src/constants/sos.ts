@@ -22,7 +22,10 @@ export const MIN_OFFLINE_RETRY_DELAY_MS = 2 * MINUTE_MS;
 
 export const RETRY_WINDOW_MS = DAY_MS;
 export const TEST_RETRY_WINDOW_MS = 5 * MINUTE_MS;
-export const MAX_UNCONFIRMED_REPEATS = 1;
+
+/** Longer than for a failure, because each unconfirmed alert may have reached its recipient. */
+export const MIN_UNCONFIRMED_DELAY_MS = 5 * MINUTE_MS;
+export const MAX_UNCONFIRMED_DELAY_MS = 2 * HOUR_MS;
 
 /** How long the first call waits for the radio's SMS results. */
 export const SMS_RESULT_WAIT_MS = 3 * SECOND_MS;

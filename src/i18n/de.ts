@@ -1193,6 +1193,7 @@ export const de: Translation = {
       sending: 'SMS werden gesendet',
       calling: 'Anruf bei {{name}}',
       dialer: 'Drücken Sie die grüne Taste, um {{name}} anzurufen',
+      noService: 'SOS wartet auf Empfang',
       otherCall: 'Ein Anruf läuft',
       countdown_one: 'Anruf bei {{name}} in {{count}} Sekunde',
       countdown_other: 'Anruf bei {{name}} in {{count}} Sekunden',

@@ -1104,6 +1104,7 @@ export const en = {
       sending: 'Sending messages',
       calling: 'Calling {{name}}',
       dialer: 'Press the green button to call {{name}}',
+      noService: 'Waiting for a signal to call',
       otherCall: 'A call is in progress',
       countdown_one: 'Calling {{name}} in {{count}} second',
       countdown_other: 'Calling {{name}} in {{count}} seconds',

@@ -1182,6 +1182,7 @@ export const es: Translation = {
       sending: 'Enviando mensajes',
       calling: 'Llamando a {{name}}',
       dialer: 'Pulse el botón verde para llamar a {{name}}',
+      noService: 'Esperando señal para llamar',
       otherCall: 'Hay una llamada en curso',
       countdown_one: 'Llamada a {{name}} en {{count}} segundo',
       countdown_other: 'Llamada a {{name}} en {{count}} segundos',

@@ -1202,6 +1202,7 @@ export const fr: Translation = {
       sending: 'Envoi des messages',
       calling: 'Appel à {{name}}',
       dialer: 'Appuyez sur le bouton vert pour appeler {{name}}',
+      noService: 'En attente de réseau pour appeler',
       otherCall: 'Un appel est en cours',
       countdown_one: 'Appel à {{name}} dans {{count}} seconde',
       countdown_other: 'Appel à {{name}} dans {{count}} secondes',

@@ -1173,6 +1173,7 @@ export const it: Translation = {
       sending: 'Invio dei messaggi',
       calling: 'Chiamo {{name}}',
       dialer: 'Prema il pulsante verde per chiamare {{name}}',
+      noService: 'In attesa di segnale per chiamare',
       otherCall: 'C’è una chiamata in corso',
       countdown_one: 'Chiamo {{name}} tra {{count}} secondo',
       countdown_other: 'Chiamo {{name}} tra {{count}} secondi',

@@ -1179,6 +1179,7 @@ export const pt: Translation = {
       sending: 'Envio das mensagens',
       calling: 'Chamada para {{name}}',
       dialer: 'Toque no botão verde para ligar para {{name}}',
+      noService: 'À espera de rede para ligar',
       otherCall: 'Há uma chamada em curso',
       countdown_one: 'Chamada para {{name}} em {{count}} segundo',
       countdown_other: 'Chamada para {{name}} em {{count}} segundos',

@@ -42,3 +42,18 @@ test.each(['killBefore', 'killAfter'])(
     }
   },
 );
+
+test('the invariants hold if the signal returns just before a second send times out', async () => {
+  const violations = await findViolations({
+    recipients: [{ sendSms: true, call: false }],
+    sosSettings: { mode: 'both', isCallLadderEnabled: false },
+    state: {},
+    faultsBeforeHold: [['injectFault', { method: 'sms.send', effect: 'hang', callCount: 2 }]],
+    holdMs: HOLD_MS,
+    steps: [
+      { delayMs: 45_000, action: ['set', { signal: false }] },
+      { delayMs: 17_500, action: ['set', { signal: true }] },
+    ],
+  });
+  expect(violations).toEqual([]);
+});

@@ -51,13 +51,13 @@ function listOverstatements(phone, event): string[] {
   return [...messages, ...calls].map(result => `overstated ${result.channel} to ${result.phone}`);
 }
 
-/** Creates a phone that runs the real services, and the facts observed about it. */
+/** Creates a phone that runs the real services, and records observations of it. */
 function createObservedPhone({ recipients, sosSettings, state }: SosScenario) {
   const sosRecipients = recipients.map((channels, index) => ({
     ...createRecipients()[index],
     ...channels,
   }));
-  const facts = {
+  const observations = {
     smsPhones: sosRecipients
       .filter(({ sendSms }) => sendSms && sosSettings.mode !== 'call')
       .map(recipient => recipient.phone),
@@ -75,11 +75,11 @@ function createObservedPhone({ recipients, sosSettings, state }: SosScenario) {
   function observeSends(device): void {
     const { send } = device.sms;
     device.sms.send = (to, body, subscriptionId) => {
-      const { killCount } = facts;
+      const { killCount } = observations;
       const result = send(to, body, subscriptionId);
       const cancelTimer = phone.system.scheduler.schedule(SMS_RESULT_TIMEOUT_MS - 1, () => {
-        if (killCount === facts.killCount) {
-          facts.unconfirmedSends.push({ to, body, hadSignal: phone.getState().signal });
+        if (killCount === observations.killCount) {
+          observations.unconfirmedSends.push({ to, body });
         }
       });
       result.then(cancelTimer, cancelTimer);
@@ -93,8 +93,8 @@ function createObservedPhone({ recipients, sosSettings, state }: SosScenario) {
     services.store.subscribe(({ data }, previous) => {
       const event = getCurrentEvent(data);
       if (event !== undefined && event !== getCurrentEvent(previous.data)) {
-        facts.hasStarted = true;
-        facts.overstatements.push(...listOverstatements(phone, event));
+        observations.hasStarted = true;
+        observations.overstatements.push(...listOverstatements(phone, event));
       }
     });
     return services;
@@ -109,26 +109,26 @@ function createObservedPhone({ recipients, sosSettings, state }: SosScenario) {
     { startProcess },
   );
   phone.system.runtime.subscribe(({ app }, previous) => {
-    facts.killCount += app === null && previous.app !== null ? 1 : 0;
+    observations.killCount += app === null && previous.app !== null ? 1 : 0;
   });
   phone.system.state.subscribe(({ storage }, previous) => {
     if (storage.sosEvents !== previous.storage.sosEvents) {
-      facts.isStartStored ||= storage.sosEvents.includes('"kind":"alert"');
-      if (facts.isStopped && storage.sosEvents.includes('"isStopped":true')) {
-        facts.logLengthAtStop = Math.min(facts.logLengthAtStop, phone.log().length);
+      observations.isStartStored ||= storage.sosEvents.includes('"kind":"alert"');
+      if (observations.isStopped && storage.sosEvents.includes('"isStopped":true')) {
+        observations.logLengthAtStop = Math.min(observations.logLengthAtStop, phone.log().length);
       }
     }
   });
-  return { phone, facts };
+  return { phone, observations };
 }
 
-async function performAction({ phone, facts }, [name, ...args]): Promise<void> {
+async function performAction({ phone, observations }, [name, ...args]): Promise<void> {
   if (name === 'jumpClock') {
     await phone.setTime(phone.getTime() + args[0]);
   } else if (name === 'confirmSafe') {
     await phone.openApp();
     if (phone.isProcessRunning()) {
-      facts.isStopped = true;
+      observations.isStopped = true;
       phone.getServices().sos.stopSos();
     }
   } else {
@@ -150,25 +150,22 @@ function mayExpire({ faultsBeforeHold, steps }: SosScenario): boolean {
   );
 }
 
-function listUntextedPhones({ phone, facts }): string[] {
-  const isOwed =
-    (facts.isStartStored || (facts.hasStarted && facts.killCount === 0)) && !facts.isStopped;
-  return facts.smsPhones.filter(to => {
+function listUntextedPhones({ phone, observations }): string[] {
+  const isAlertRequired =
+    (observations.isStartStored || (observations.hasStarted && observations.killCount === 0)) &&
+    !observations.isStopped;
+  return observations.smsPhones.filter(to => {
     const isAlert = text => text.to === to && getMessageKind(text) === 'alert';
-    // An alert that is unconfirmed despite a signal is repeated once, and then left to the Retry button.
-    return (
-      isOwed &&
-      !listSentTexts(phone).some(isAlert) &&
-      facts.unconfirmedSends.filter(send => isAlert(send) && send.hadSignal).length < 2
-    );
+    return isAlertRequired && !listSentTexts(phone).some(isAlert);
   });
 }
 
-function listExcessRepeats({ phone, facts }): OutgoingText[] {
+function listExcessRepeats({ phone, observations }): OutgoingText[] {
   const texts = phone.getTexts().filter(({ outcome }) => outcome !== 'failed');
   return texts.filter(text => {
     const isSame = other => other.to === text.to && getMessageKind(other) === getMessageKind(text);
-    const allowedCount = 1 + facts.killCount + facts.unconfirmedSends.filter(isSame).length;
+    const allowedCount =
+      1 + observations.killCount + observations.unconfirmedSends.filter(isSame).length;
     return texts.filter(isSame).length > allowedCount;
   });
 }
@@ -186,13 +183,13 @@ function hasEnded(phone): boolean {
 /** Runs `scenario`, lets the phone recover untouched, and returns each violated invariant. */
 export async function findViolations(scenario: SosScenario): Promise<string[]> {
   const run = createObservedPhone(scenario);
-  const { phone, facts } = run;
+  const { phone, observations } = run;
   await phone.openApp();
   for (const action of scenario.faultsBeforeHold) {
     await performAction(run, action);
   }
 
-  facts.killCount = 0;
+  observations.killCount = 0;
   const sos = phone.isProcessRunning() ? phone.getServices().sos : undefined;
   sos?.handleTouchDown('button');
   await phone.advanceTime(scenario.holdMs);
@@ -213,7 +210,7 @@ export async function findViolations(scenario: SosScenario): Promise<string[]> {
   await phone.advanceTime(HOUR_MS);
   const log = phone.log();
   const entriesAfterStop = log
-    .slice(facts.logLengthAtStop)
+    .slice(observations.logLengthAtStop)
     .filter(entry => entry.kind !== 'text' || getMessageKind(entry) !== 'all_clear');
   const lateCalls = phone.getCalls().filter(call => call.monotonicTime > callDeadline);
   return [
@@ -222,7 +219,7 @@ export async function findViolations(scenario: SosScenario): Promise<string[]> {
     ...(scenario.holdMs < HOLD_MS ? log : []).map(({ kind }) => `${kind} after a cancelled hold`),
     ...entriesAfterStop.map(({ kind }) => `${kind} after "I am safe"`),
     ...lateCalls.map(({ to }) => `call to ${to} after 30 minutes`),
-    ...facts.overstatements,
+    ...observations.overstatements,
     ...(hasEnded(phone) ? [] : ['the SOS did not end']),
   ];
 }

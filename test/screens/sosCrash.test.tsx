@@ -34,6 +34,13 @@ test('after a render error, "Start again" leads to Home', async () => {
   expect(getButton('More Apps')).toBeVisible();
 });
 
+test('after a render error, Medical ID still opens', async () => {
+  const phone = await renderApp();
+  await crashScreens(phone);
+  await clickButton(phone, 'Medical ID');
+  expect(screen.getByText(/Penicillin/)).toBeVisible();
+});
+
 describe('when the services fail to start', () => {
   async function renderFailedApp(phone): Promise<void> {
     const services = Promise.reject(new Error('createServices failed'));

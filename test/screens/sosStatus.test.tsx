@@ -63,7 +63,7 @@ test('an unconfirmed text is not counted as sent', async () => {
     state: { radioFaults: [{ effect: 'neverAnswer' }] },
   });
   await phone.advanceTime(70_000);
-  expect(getHeading('SOS may not have got through')).toBeVisible();
+  expect(getHeading('Still trying to send')).toBeVisible();
   expect(screen.getByText('0 of 3 messages sent')).toBeVisible();
 });
 

@@ -29,6 +29,10 @@ test.each([
   '¡Vale!',
   'D’accord',
   'Va bene',
+  'De acuerdo.',
+  'D’accordo',
+  'Alles klar!',
+  'Está bem',
 ])('%p is an acknowledgement', body => {
   expect(isAcknowledgement(body)).toBe(true);
 });
@@ -51,6 +55,7 @@ test.each([
   'ok 👎',
   'o k aconteceu',
   'Va bene tutto?',
+  'Alles klar?',
   'Vale a pena ligar',
   'OK-Mobile: you have 1 new voicemail',
   'Okafor here',

@@ -58,7 +58,7 @@ describe('validation', () => {
   test('an untouched draft gives the empty record', () => {
     const { values } = validateFields({});
     expect(values).toEqual({
-      record: { ...EMPTY_MEDICAL_RECORD, updatedAt: undefined },
+      record: { ...EMPTY_MEDICAL_RECORD, updatedAt: undefined, isDamaged: undefined },
       medications: [],
     });
   });

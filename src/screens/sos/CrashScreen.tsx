@@ -9,6 +9,7 @@ import { useBackKey } from '../../hooks/useBackKey';
 import { useSosStatusRequest } from '../../hooks/useSosStatusRequest';
 import { useStoredData } from '../../hooks/useStoredData';
 import { getCurrentEvent, getSosActivity } from '../../services/sos/eventQueries';
+import { CrashMedicalId } from './CrashMedicalId';
 import { SosHoldLayout } from './SosHoldLayout';
 import { SosStatusView } from './SosStatusView';
 
@@ -17,19 +18,26 @@ export function CrashScreen({ onRestart }: { onRestart(): void }) {
   const { t } = useTranslation();
   const event = useStoredData(getCurrentEvent);
   const activity = getSosActivity(event);
-  const [isStatusRequested, setIsStatusRequested] = useState(activity === 'running');
-  const isStatusOpen = isStatusRequested && event !== undefined;
+  const [overlay, setOverlay] = useState<'status' | 'medicalId' | null>(
+    activity === 'running' ? 'status' : null,
+  );
+  const isStatusOpen = overlay === 'status' && event !== undefined;
+  const hasOverlay = isStatusOpen || overlay === 'medicalId';
 
   function openStatus(): void {
-    setIsStatusRequested(true);
+    setOverlay('status');
   }
 
-  function closeStatus(): void {
-    setIsStatusRequested(false);
+  function openMedicalId(): void {
+    setOverlay('medicalId');
+  }
+
+  function closeOverlay(): void {
+    setOverlay(null);
   }
 
   useSosStatusRequest(openStatus);
-  useBackKey(isStatusOpen ? closeStatus : onRestart);
+  useBackKey(hasOverlay ? closeOverlay : onRestart);
 
   const restartButton = (
     <BigButton
@@ -42,9 +50,10 @@ export function CrashScreen({ onRestart }: { onRestart(): void }) {
   return (
     <>
       {/* Stays mounted under the status, to receive the release of the finger that opened it. */}
-      <View aria-hidden={isStatusOpen} collapsable={false} style={styles.fill}>
+      <View aria-hidden={hasOverlay} collapsable={false} style={styles.fill}>
         <SosHoldLayout sideButton={restartButton}>
           <ScrollArea>
+            <BigButton label={t('home.medicalId')} icon="medical-bag" onPress={openMedicalId} />
             <Question
               icon="restart-alert"
               title={t('sos.crash.title')}
@@ -58,7 +67,12 @@ export function CrashScreen({ onRestart }: { onRestart(): void }) {
       </View>
       {isStatusOpen && (
         <View style={StyleSheet.absoluteFill}>
-          <SosStatusView event={event} onBack={closeStatus} />
+          <SosStatusView event={event} onBack={closeOverlay} onOpenMedicalId={openMedicalId} />
+        </View>
+      )}
+      {overlay === 'medicalId' && (
+        <View style={StyleSheet.absoluteFill}>
+          <CrashMedicalId onBack={closeOverlay} />
         </View>
       )}
     </>

@@ -28,7 +28,7 @@ const IS_ON_LOCK_SCREEN: Record<MedicalSectionId, boolean> = {
   updatedAt: true,
 };
 
-function formatEntries({ entries }: MedicalSection): string {
+export function formatEntries({ entries }: MedicalSection): string {
   // A hyphen as the bullet could be read as a minus sign.
   const bullet = entries.length > 1 ? '• ' : '';
   return entries

@@ -25,7 +25,7 @@ export function listFeaturePermissions(features: SharingFeature[]): SharingPermi
 }
 
 /** Returns the permissions that the enabled features need, whether granted or not. */
-export function listRequiredPermissions(
+function listRequiredPermissions(
   config: SharingConfig,
   status: IncomingSmsSupport,
 ): SharingPermission[] {

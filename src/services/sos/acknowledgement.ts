@@ -1,7 +1,7 @@
 import { toSearchKey } from '../../utils/text';
 
 /** "OK" as the app's languages write it, and in Cyrillic, which looks the same. */
-const OK_WORDS = "o+ ?k+(ay+|ey|ie?)?|k+|ок|vale|d'accord|va bene";
+const OK_WORDS = "o+ ?k+(ay+|ey|ie?)?|k+|ок|vale|de acuerdo|d'accordo?|va bene|alles klar|esta bem";
 
 const FILLER_WORDS = 'm[ou]m|mamm?an?|mae|dad|papa|pai|x+';
 

@@ -7,12 +7,16 @@ import { getDialLimit } from './eventLifecycle';
 import { getDialerCall, getNextCallPhone, isSendingFirstAlerts, listCalls } from './eventQueries';
 import type { EventRepository } from './eventRepository';
 import {
+  deferCalls,
   endLadder,
   findLadderTransition,
+  finishCall,
   hasAutomaticCallsLeft,
+  hasDeferredCalls,
   hasPhaseTimedOut,
   recordDial,
   recordDialOutcome,
+  resumeDeferredCalls,
   setDialLimit,
 } from './ladderUpdates';
 import { isSmsDenied } from './statusWarnings';
@@ -58,7 +62,8 @@ export function createCallLadder(
   function callNext(event: SosEvent): void {
     const phone = getNextCallPhone(event);
     if (phone !== undefined) {
-      dialNumber(event, phone, 1);
+      const isDeferred = !deviceStatus.getState().hasCellService && !event.isTest;
+      dialNumber(isDeferred ? events.update(event, deferCalls) : event, phone, 1);
     }
   }
 
@@ -66,12 +71,16 @@ export function createCallLadder(
     if (hasAutomaticCallsLeft(event)) {
       callNext(event);
     } else {
-      events.update(event, endLadder);
+      events.update(event, hasDeferredCalls(event) ? finishCall : endLadder);
     }
   }
 
   function followCallState(event: SosEvent): SosEvent {
-    const transition = findLadderTransition(event, dialer.getCallState());
+    const hasServiceReturned =
+      event.ladder.resumeDialCount !== null && deviceStatus.getState().hasCellService;
+    const transition =
+      findLadderTransition(event, dialer.getCallState()) ??
+      (hasServiceReturned ? resumeDeferredCalls : null);
     return transition === null ? event : followCallState(events.update(event, transition));
   }
 

@@ -20,6 +20,7 @@ const EMPTY_LADDER: CallLadderState = {
   phones: [],
   dialCount: 0,
   dialLimit: 0,
+  resumeDialCount: null,
 };
 
 export function createArmedEvent(clock: Clock, isTest: boolean): SosEvent {

@@ -27,6 +27,7 @@ export function getPhaseDeadline({ ladder, search }: SosEvent): number {
       return ladder.phaseStartAgeMs + LONG_CALL_MS;
     case 'countdown':
       return ladder.phaseStartAgeMs + CALL_COUNTDOWN_MS;
+    case 'no_service':
     case 'ended':
       return Infinity;
   }
@@ -40,10 +41,16 @@ export function hasAutomaticCallsLeft({ ladder }: SosEvent): boolean {
   return ladder.dialCount < ladder.dialLimit;
 }
 
-/** Whether a follow-up call is placed when the current phase times out. */
+/** Whether automatic calls that were dialled without service will be repeated when it returns. */
+export function hasDeferredCalls({ ladder }: SosEvent): boolean {
+  return ladder.resumeDialCount !== null && ladder.resumeDialCount < ladder.dialLimit;
+}
+
+/** Whether another call will be placed automatically. */
 export function canStopCalls(event: SosEvent): boolean {
   const { phase } = event.ladder;
-  return (phase === 'dialing' || phase === 'countdown') && hasAutomaticCallsLeft(event);
+  const isBetweenCalls = phase === 'dialing' || phase === 'countdown' || phase === 'no_service';
+  return isBetweenCalls && (hasAutomaticCallsLeft(event) || hasDeferredCalls(event));
 }
 
 function enterPhase(
@@ -67,11 +74,27 @@ export function endLadder(event: SosEvent): SosEvent {
   return { ...event, ladder: { ...enterPhase(event, 'ended'), dialLimit: 0 } };
 }
 
-function finishCall(event: SosEvent): SosEvent {
-  return {
-    ...event,
-    ladder: enterPhase(event, hasAutomaticCallsLeft(event) ? 'countdown' : 'ended'),
+export function finishCall(event: SosEvent): SosEvent {
+  if (hasAutomaticCallsLeft(event)) {
+    return { ...event, ladder: enterPhase(event, 'countdown') };
+  }
+  return { ...event, ladder: enterPhase(event, hasDeferredCalls(event) ? 'no_service' : 'ended') };
+}
+
+/** Applied before a dial without service, which must not use up the ladder. */
+export function deferCalls(event: SosEvent): SosEvent {
+  const { resumeDialCount, dialCount } = event.ladder;
+  return { ...event, ladder: { ...event.ladder, resumeDialCount: resumeDialCount ?? dialCount } };
+}
+
+export function resumeDeferredCalls(event: SosEvent): SosEvent {
+  const { phase, resumeDialCount, dialCount } = event.ladder;
+  const ladder = {
+    ...event.ladder,
+    dialCount: resumeDialCount ?? dialCount,
+    resumeDialCount: null,
   };
+  return phase === 'no_service' ? finishCall({ ...event, ladder }) : { ...event, ladder };
 }
 
 function setCallOutcome(event: SosEvent, call: SosCall | undefined, outcome: SosCall['outcome']) {
@@ -111,7 +134,7 @@ function recordOwnCallStart(event: SosEvent): SosEvent {
   return {
     ...event,
     results: hasStarted ? setCallOutcome(event, call, 'started') : event.results,
-    ladder: enterPhase(event, 'in_call', event.ladder.currentPhone),
+    ladder: { ...enterPhase(event, 'in_call', event.ladder.currentPhone), resumeDialCount: null },
   };
 }
 

@@ -1,8 +1,9 @@
 import {
   MAX_RETRY_DELAY_MS,
-  MAX_UNCONFIRMED_REPEATS,
+  MAX_UNCONFIRMED_DELAY_MS,
   MIN_OFFLINE_RETRY_DELAY_MS,
   MIN_RETRY_DELAY_MS,
+  MIN_UNCONFIRMED_DELAY_MS,
   RETRY_WINDOW_MS,
   TEST_RETRY_WINDOW_MS,
 } from '../../constants/sos';
@@ -90,6 +91,19 @@ function getRetryDelayMs({ backoffExponent }: SosSms, canSendSms: boolean): numb
   return canSendSms ? delayMs : Math.max(delayMs, MIN_OFFLINE_RETRY_DELAY_MS);
 }
 
+/** Any message is repeated once immediately. Only an alert is repeated after that. */
+function rescheduleUnconfirmed(message: SosSms, event: SosEvent): SosSms['schedule'] {
+  const { kind, unconfirmedCount } = message;
+  if (unconfirmedCount === 0) {
+    return reschedule(message, event, 0);
+  }
+  const delayMs = Math.min(
+    MIN_UNCONFIRMED_DELAY_MS * 2 ** (unconfirmedCount - 1),
+    MAX_UNCONFIRMED_DELAY_MS,
+  );
+  return kind === 'alert' ? reschedule(message, event, delayMs) : null;
+}
+
 function applyResult(result: SmsResult, canSendSms: boolean): MessageUpdate {
   return (message, event) => {
     const backoff = {
@@ -100,15 +114,14 @@ function applyResult(result: SmsResult, canSendSms: boolean): MessageUpdate {
       case 'sent':
         return { outcome: 'sent', schedule: null };
       case 'unconfirmed': {
-        // Without service the message cannot have left, so this must not use up its one repeat.
+        // Without service the message cannot have left, so it is retried like a failed one.
         if (!canSendSms) {
           return { outcome: 'unconfirmed', ...backoff };
         }
-        const shouldRepeat = message.unconfirmedCount < MAX_UNCONFIRMED_REPEATS;
         return {
           outcome: 'unconfirmed',
           unconfirmedCount: message.unconfirmedCount + 1,
-          schedule: shouldRepeat ? reschedule(message, event, 0) : null,
+          schedule: rescheduleUnconfirmed(message, event),
         };
       }
       case 'failed':
@@ -117,7 +130,7 @@ function applyResult(result: SmsResult, canSendSms: boolean): MessageUpdate {
   };
 }
 
-/** An alert that is with the radio at "I am safe" earns its all-clear only with its result. */
+/** An alert that is with the radio at "I am safe" gets an all-clear only after its result. */
 function markAlerted(event: SosEvent, phone: string): SosEvent {
   const alertedPhones = [...new Set([...event.alertedPhones, phone])];
   return addOwedAllClears({ ...event, alertedPhones });
@@ -132,6 +145,13 @@ export function recordResult(key: MessageKey, result: SmsResult, canSendSms: boo
 export function recordLostResult(key: MessageKey): EventUpdate {
   const update = updateMessage(key, () => ({ outcome: 'unconfirmed' }));
   return event => markAlerted(update(event), key.phone);
+}
+
+/** A reply from `phone` shows that its unconfirmed alert arrived. */
+export function endUnconfirmedRepeats(phone: string): EventUpdate {
+  return updateMessage({ kind: 'alert', phone }, ({ unconfirmedCount }) =>
+    unconfirmedCount > 0 ? { schedule: null } : {},
+  );
 }
 
 /** For the Retry button. It also starts a new retry window. */

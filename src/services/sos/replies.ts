@@ -4,6 +4,7 @@ import { isShortNumber } from '../../utils/phoneNumber';
 import { isEventOpen, listCalls, listMessages } from './eventQueries';
 import type { EventUpdate } from './eventRepository';
 import { cancelFollowUpCalls } from './ladderUpdates';
+import { endUnconfirmedRepeats } from './messageUpdates';
 
 /**
  * The numbers whose reply `event` accepts now. An "OK" from a person whom it has not yet texted or
@@ -25,5 +26,8 @@ export function listReplySenders(event: SosEvent | undefined, clock: Clock): str
 
 export function recordReply(phone: string): EventUpdate {
   return event =>
-    cancelFollowUpCalls({ ...event, repliedPhones: [...new Set([...event.repliedPhones, phone])] });
+    cancelFollowUpCalls({
+      ...endUnconfirmedRepeats(phone)(event),
+      repliedPhones: [...new Set([...event.repliedPhones, phone])],
+    });
 }

@@ -35,7 +35,8 @@ function replanLadder({ ladder, isTest }: SosEvent, data: StoredData): CallLadde
   const dialLimit = hasFollowUpCalls
     ? getDialLimit(data.sosSettings, phones.length, isTest)
     : Math.min(ladder.dialLimit, phones.length);
-  return { ...ladder, phones, dialCount, dialLimit };
+  const resumeDialCount = ladder.resumeDialCount && Math.min(ladder.resumeDialCount, dialCount);
+  return { ...ladder, phones, dialCount, dialLimit, resumeDialCount };
 }
 
 /**

@@ -25,6 +25,9 @@ function describeCalling(event: SosEvent, { t, getName }: StatusWording, seconds
   const { phase } = event.ladder;
   const call = getCurrentCall(event);
   const nextPhone = getNextCallPhone(event);
+  if (phase === 'no_service') {
+    return t('sos.headline.noService');
+  }
   if (phase === 'countdown' && nextPhone !== undefined) {
     return t('sos.headline.countdown', { name: getName({ phone: nextPhone }), count: seconds });
   }

@@ -42,7 +42,7 @@ const callResultSchema = z.object({
 
 const callLadderSchema = z.object({
   /** `waiting` precedes the first call, and `countdown` each later one. */
-  phase: z.enum(['waiting', 'dialing', 'in_call', 'countdown', 'ended']),
+  phase: z.enum(['waiting', 'dialing', 'in_call', 'countdown', 'no_service', 'ended']),
   phaseStartAgeMs: ageSchema,
   /** The number being dialled or called. `null` during a call that the SOS did not start. */
   currentPhone: callableNumberSchema.nullable(),
@@ -50,6 +50,8 @@ const callLadderSchema = z.object({
   dialCount: countSchema,
   /** Calls are placed automatically while `dialCount` is below this. */
   dialLimit: countSchema,
+  /** The `dialCount` before the calls that were dialled without service. It is restored with service. */
+  resumeDialCount: countSchema.nullable(),
 });
 
 export const sosEventSchema = z.object({

@@ -21,7 +21,7 @@ test("after Anna's text and before David's, only the all-clear goes out, to Anna
   expect(phone.log()).toMatchObject([{ to: ANNA.phone }, { to: ANNA.phone, body: ALL_CLEAR }]);
 });
 
-test('a text that is with the radio earns an all-clear only if it was not refused', async () => {
+test('a text that is with the radio gets an all-clear only if it was not refused', async () => {
   const phone = await startSos({
     state: { smsResultDelayMs: 2000, radioFaults: [{ to: DAVID.phone, effect: 'fail' }] },
   });

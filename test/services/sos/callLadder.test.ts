@@ -82,9 +82,9 @@ test.each([
     'an emergency number that is never called',
     phone => phone.getServices().sos.callEmergencyNumber(),
   ],
-])('%s does not stop the ladder', async (_name, act) => {
+])('%s does not stop the ladder', async (_name, performAction) => {
   const phone = await startCountdown();
-  await act(phone);
+  await performAction(phone);
   await phone.advanceTime(30_000);
   expect(listCalledPhones(phone)).toEqual([ANNA.phone, DAVID.phone]);
 });
@@ -126,6 +126,49 @@ test('"Call next" works after Stop, and does not restart the ladder', async () =
   phone.getServices().sos.callNext();
   await phone.advanceTime(HOUR_MS);
   expect(listCalledPhones(phone)).toEqual([ANNA.phone, DAVID.phone]);
+});
+
+describe('calls that were dialled without signal', () => {
+  async function runCallsWithOutage(outageMs: number, sosSettings = {}) {
+    const phone = await startSos({
+      data: { sosSettings: { mode: 'call', ...sosSettings } },
+      state: { signal: false, callDurationMs: 5000 },
+    });
+    await phone.advanceTime(outageMs);
+    return phone;
+  }
+
+  async function listCallsAfterOutage(phone): Promise<string[]> {
+    await phone.set({ signal: true });
+    await phone.advanceTime(HOUR_MS);
+    return phone
+      .getCalls()
+      .filter(({ outcome }) => outcome === 'placed')
+      .map(({ to }) => to);
+  }
+
+  test.each([10_000, 170_000, 20 * MINUTE_MS])('use up no round in %i ms', async outageMs => {
+    const phone = await runCallsWithOutage(outageMs);
+    expect(await listCallsAfterOutage(phone)).toEqual(
+      Array(3).fill([ANNA.phone, DAVID.phone]).flat(),
+    );
+  });
+
+  test('are repeated with the ladder off, also after a kill', async () => {
+    const phone = await runCallsWithOutage(5 * MINUTE_MS, { isCallLadderEnabled: false });
+    await phone.kill();
+    expect(await listCallsAfterOutage(phone)).toEqual([ANNA.phone]);
+  });
+
+  test('are not repeated after Stop', async () => {
+    const phone = await runCallsWithOutage(5 * MINUTE_MS);
+    phone.getServices().sos.stopCalls();
+    expect(await listCallsAfterOutage(phone)).toEqual([]);
+  });
+
+  test('are not repeated after 30 minutes', async () => {
+    expect(await listCallsAfterOutage(await runCallsWithOutage(30 * MINUTE_MS))).toEqual([]);
+  });
 });
 
 describe('a hold during an ordinary call', () => {

@@ -1,5 +1,6 @@
 import { DEFAULT_FIX, SIM_PATCHES } from '../../../dev/phone/PhoneConfig';
 import { ANNA, DAVID, PRIYA } from '../../../dev/presets/people';
+import { SAMPLE_MAP_LINK } from '../../support/sharingFixtures';
 import {
   createRecipients,
   getStoredEvent,
@@ -10,7 +11,6 @@ import {
 } from '../../support/sosHold';
 import { startPhone } from '../../support/startPhone';
 
-const LINK = 'https://www.google.com/maps/search/?api=1&query=38.88947,-77.03524';
 const PRELIMINARY_BODY = 'HELP needed. Location follows.';
 const NO_FIX_BODY = 'HELP needed. Current location unavailable.';
 
@@ -42,14 +42,14 @@ describe('with a position ready', () => {
     async messageTemplate => {
       const phone = await startSos({ data: { sosSettings: { messageTemplate } } });
       expect(phone.getTexts()[0].body).toBe(
-        `HELP needed. ${messageTemplate} Location: ${LINK} (±12 m, 14:25)`,
+        `HELP needed. ${messageTemplate} Location: ${SAMPLE_MAP_LINK} (±12 m, 14:25)`,
       );
     },
   );
 
   test('an empty template leaves no double space', async () => {
     expect((await startSos()).getTexts()[0].body).toBe(
-      `HELP needed. Location: ${LINK} (±12 m, 14:25)`,
+      `HELP needed. Location: ${SAMPLE_MAP_LINK} (±12 m, 14:25)`,
     );
   });
 
@@ -97,7 +97,9 @@ describe('without a position', () => {
   test('a position within 2 s of the hold needs no preliminary text', async () => {
     const phone = await startSos({ state: { fix: { ...DEFAULT_FIX, afterMs: 4900 } } });
     await phone.advanceTime(10_000);
-    expect(phone.getTexts()).toMatchObject(Array(3).fill({ body: expect.stringContaining(LINK) }));
+    expect(phone.getTexts()).toMatchObject(
+      Array(3).fill({ body: expect.stringContaining(SAMPLE_MAP_LINK) }),
+    );
   });
 
   test('a last known position is marked, and carries its own time', async () => {
@@ -105,7 +107,7 @@ describe('without a position', () => {
     const phone = await startSos({ state: { fix: null, lastKnownFix } });
     await phone.advanceTime(17_000);
     expect(phone.getTexts().at(-1).body).toBe(
-      `HELP needed. Location: ${LINK} (±12 m, 14:20), last known`,
+      `HELP needed. Location: ${SAMPLE_MAP_LINK} (±12 m, 14:20), last known`,
     );
   });
 
