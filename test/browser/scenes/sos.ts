@@ -68,6 +68,18 @@ export const sosScenes: Scene[] = [
     },
   },
   {
+    name: 'sos-no-service',
+    setup: {
+      data: { sosSettings: { mode: 'call', isCallLadderEnabled: false } },
+      state: { signal: false },
+    },
+    async open(context) {
+      await startSos(context);
+      await context.phone.advanceTime(30_000);
+      await expect(context.page.getByText(context.t('sos.headline.noService'))).toBeVisible();
+    },
+  },
+  {
     name: 'sos-ended-pill',
     setup: { data: { sosSettings: { mode: 'sms' } } },
     async open(context) {
