@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
 import { BigButton } from '../../components/BigButton';
+import { Paragraph } from '../../components/Paragraph';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { ScrollArea } from '../../components/ScrollArea';
@@ -29,12 +29,16 @@ export function CrashMedicalId({ onBack }: { onBack(): void }) {
       <ScrollArea>
         <ScreenTitle title={t('medical.title')} />
         {!hasMedicalDetails(data) && (
-          <AppText>{t(isLoaded ? 'medical.empty' : 'common.unreadableTitle')}</AppText>
+          <Paragraph variant="body" color="text">
+            {t(isLoaded ? 'medical.empty' : 'common.unreadableTitle')}
+          </Paragraph>
         )}
         {buildMedicalSections(data, { t, dateFormatter, region }).map(section => (
           <Fragment key={section.id}>
             <SectionHeading>{section.heading}</SectionHeading>
-            <AppText>{formatEntries(section)}</AppText>
+            <Paragraph variant="body" color="text">
+              {formatEntries(section)}
+            </Paragraph>
           </Fragment>
         ))}
       </ScrollArea>
