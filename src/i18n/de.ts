@@ -1039,7 +1039,7 @@ export const de: Translation = {
         medical: 'Medizinische Angaben',
         sharing: 'Standortfreigabe',
         apps: 'Apps',
-        settings: 'Optionen',
+        settings: 'Optionen und PIN',
       },
       historyOnly: 'Nur Einträge im Verlauf waren nicht lesbar. Sie müssen nichts neu eintragen.',
     },

@@ -988,7 +988,7 @@ export const en = {
         medical: 'Medical details',
         sharing: 'Location sharing',
         apps: 'Apps',
-        settings: 'Settings',
+        settings: 'Settings and the PIN',
       },
       historyOnly:
         'Only notes of past activity could not be read. There is nothing to enter again.',

@@ -1029,7 +1029,7 @@ export const es: Translation = {
         medical: 'Datos médicos',
         sharing: 'Ubicación compartida',
         apps: 'Apps',
-        settings: 'Ajustes',
+        settings: 'Ajustes y PIN',
       },
       historyOnly: 'Solo han fallado datos del historial. No hay que volver a escribir nada.',
     },

@@ -1048,7 +1048,7 @@ export const fr: Translation = {
         medical: 'Informations médicales',
         sharing: 'Partage de position',
         apps: 'Applis',
-        settings: 'Réglages',
+        settings: 'Réglages et code',
       },
       historyOnly: 'Seul l’historique est touché. Il n’y a rien à retaper.',
     },

@@ -1020,7 +1020,7 @@ export const it: Translation = {
         medical: 'Dati medici',
         sharing: 'Invio della posizione',
         apps: 'App',
-        settings: 'Opzioni',
+        settings: 'Opzioni e PIN',
       },
       historyOnly: 'Solo la cronologia non era leggibile. Non c’è nulla da reinserire.',
     },

@@ -1027,7 +1027,7 @@ export const pt: Translation = {
         medical: 'Dados médicos',
         sharing: 'Envio da posição',
         apps: 'Apps',
-        settings: 'Opções',
+        settings: 'Opções e PIN',
       },
       historyOnly: 'Só o histórico estava ilegível. Não há nada para preencher de novo.',
     },
