@@ -10,7 +10,7 @@ export const SIMULATION_DURATION_MS = 30 * DAY_MS;
 
 export type DurationKind = 'alarmDelay' | 'serviceRestartDelay' | 'fixDelay' | 'clockShift';
 
-export type Disturbance =
+export type Fault =
   | { kind: 'kill' | 'killWhileLocating' | 'reboot' }
   | { kind: DurationKind; durationMs: number }
   | { kind: 'timeZone'; timeZone: string };
@@ -18,7 +18,7 @@ export type Disturbance =
 export interface Scenario {
   schedule: AutoShare;
   startTime: number;
-  events: { offsetMs: number; disturbance: Disturbance }[];
+  events: { offsetMs: number; fault: Fault }[];
 }
 
 export interface SendStart {
@@ -39,8 +39,8 @@ export interface ClockPeriod {
   sendStarts: SendStart[];
 }
 
-function applyDisturbance(phone: TestPhone, disturbance: Disturbance): Promise<void> {
-  switch (disturbance.kind) {
+function applyFault(phone: TestPhone, fault: Fault): Promise<void> {
+  switch (fault.kind) {
     case 'kill':
       return phone.kill();
     case 'killWhileLocating':
@@ -48,15 +48,15 @@ function applyDisturbance(phone: TestPhone, disturbance: Disturbance): Promise<v
     case 'reboot':
       return phone.reboot();
     case 'alarmDelay':
-      return phone.set({ alarmDelayMs: disturbance.durationMs });
+      return phone.set({ alarmDelayMs: fault.durationMs });
     case 'serviceRestartDelay':
-      return phone.set({ serviceRestartDelayMs: disturbance.durationMs });
+      return phone.set({ serviceRestartDelayMs: fault.durationMs });
     case 'fixDelay':
-      return phone.set({ fix: { ...DEFAULT_FIX, afterMs: disturbance.durationMs } });
+      return phone.set({ fix: { ...DEFAULT_FIX, afterMs: fault.durationMs } });
     case 'clockShift':
-      return phone.setTime(phone.getTime() + disturbance.durationMs);
+      return phone.setTime(phone.getTime() + fault.durationMs);
     case 'timeZone':
-      return phone.set({ timeZone: disturbance.timeZone });
+      return phone.set({ timeZone: fault.timeZone });
   }
 }
 
@@ -118,16 +118,16 @@ export async function simulateSchedule({ schedule, startTime, events }: Scenario
   }
 
   await phone.openApp();
-  for (const { offsetMs, disturbance } of events.toSorted(
+  for (const { offsetMs, fault } of events.toSorted(
     (first, second) => first.offsetMs - second.offsetMs,
   )) {
     await advanceToOffset(offsetMs);
-    if (disturbance.kind === 'clockShift' || disturbance.kind === 'timeZone') {
+    if (fault.kind === 'clockShift' || fault.kind === 'timeZone') {
       endPeriod();
-      await applyDisturbance(phone, disturbance);
+      await applyFault(phone, fault);
       periodStartTime = phone.getTime();
     } else {
-      await applyDisturbance(phone, disturbance);
+      await applyFault(phone, fault);
     }
   }
   await advanceToOffset(SIMULATION_DURATION_MS);

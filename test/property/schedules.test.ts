@@ -9,7 +9,7 @@ import {
   simulateSchedule,
   SIMULATION_DURATION_MS,
   type ClockPeriod,
-  type Disturbance,
+  type Fault,
   type DurationKind,
   type Scenario,
   type SendStart,
@@ -34,14 +34,14 @@ const timeOfDayArbitrary = fc.oneof(
 );
 
 function createDurationArbitrary(kind: DurationKind, min: number, max: number) {
-  return fc.integer({ min, max }).map((durationMs): Disturbance => ({ kind, durationMs }));
+  return fc.integer({ min, max }).map((durationMs): Fault => ({ kind, durationMs }));
 }
 
 const PUNCTUAL_DISTURBANCES = [
   createDurationArbitrary('fixDelay', 0, 30 * SECOND_MS),
   createDurationArbitrary('clockShift', -20 * MINUTE_MS, 20 * MINUTE_MS),
   createDurationArbitrary('clockShift', -2 * DAY_MS, 2 * DAY_MS),
-  fc.constantFrom(...TIME_ZONES).map((timeZone): Disturbance => ({ kind: 'timeZone', timeZone })),
+  fc.constantFrom(...TIME_ZONES).map((timeZone): Fault => ({ kind: 'timeZone', timeZone })),
 ];
 
 const ALL_DISTURBANCES = [
@@ -53,7 +53,7 @@ const ALL_DISTURBANCES = [
 ];
 
 function assertForScenarios(
-  disturbances: fc.Arbitrary<Disturbance>[],
+  faults: fc.Arbitrary<Fault>[],
   checkScenario: (scenario: Scenario) => Promise<void>,
 ): Promise<void> {
   const scenarioArbitrary = fc.record({
@@ -71,7 +71,7 @@ function assertForScenarios(
     events: fc.array(
       fc.record({
         offsetMs: fc.nat(SIMULATION_DURATION_MS),
-        disturbance: fc.oneof(...disturbances),
+        fault: fc.oneof(...faults),
       }),
       { maxLength: 80, size: 'max' },
     ),

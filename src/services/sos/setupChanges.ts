@@ -17,8 +17,9 @@ export function hasSosSetupChanged(previousData: StoredData, data: StoredData): 
 function listOwedAlerts(event: SosEvent, previousData: StoredData, data: StoredData): MessageKey[] {
   return getSosTargets(data).smsRecipients.flatMap(({ id, phone }) => {
     const previous = previousData.sosRecipients.find(recipient => recipient.id === id);
-    const isOwed = previous !== undefined && findMessage(event, 'alert', previous.phone)?.schedule;
-    return isOwed ? { kind: 'alert', phone } : [];
+    const isAlertPending =
+      previous !== undefined && findMessage(event, 'alert', previous.phone)?.schedule;
+    return isAlertPending ? { kind: 'alert', phone } : [];
   });
 }
 
@@ -41,7 +42,7 @@ function replanLadder({ ladder, isTest }: SosEvent, data: StoredData): CallLadde
 
 /**
  * Applies an edit or a restore to an open SOS. A removed number gets nothing more, and a corrected
- * one takes over what is still owed. A new person is not texted, as the alert may be hours old.
+ * one takes over the pending alert. A new person is not texted, as the alert may be hours old.
  */
 export function followSetupChange(previousData: StoredData, data: StoredData): EventUpdate {
   const smsPhones = getSosTargets(data).smsRecipients.map(({ phone }) => phone);

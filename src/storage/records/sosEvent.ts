@@ -80,7 +80,7 @@ export const sosEventSchema = z.object({
     .object({ endAgeMs: ageSchema, outcome: z.enum(['fresh', 'last_known', 'no_fix']) })
     .nullable(),
   ladder: callLadderSchema,
-  /** People whose phone may have received a request for help. They are owed the all-clear. */
+  /** People whose phone may have received a request for help. They receive the all-clear. */
   alertedPhones: z.array(e164Schema),
   repliedPhones: z.array(e164Schema),
 });
