@@ -1387,8 +1387,8 @@ export const fr: Translation = {
     },
     crash: {
       title: 'Un problème est survenu',
-      message: 'Le SOS marche toujours. Touchez Recommencer pour revenir à l’accueil.',
-      restart: 'Recommencer',
+      message: 'Le SOS marche toujours. Touchez Relancer pour revenir à l’accueil.',
+      restart: 'Relancer',
       showStatus: 'Voir l’état du SOS',
     },
     startupFailure: {

@@ -61,7 +61,7 @@ async function openScene(page: Page, phone: BrowserPhone, scene: Scene, language
 }
 
 listScenes().forEach((scene, sceneIndex) => {
-  test(`layout of ${scene.name}`, async ({ page, phone }) => {
+  test(`layout of ${scene.name}`, async ({ page, phone, pageErrors }) => {
     test.slow();
     const configurations = FULL_MATRIX
       ? FULL_CONFIGURATIONS
@@ -86,6 +86,9 @@ listScenes().forEach((scene, sceneIndex) => {
       if (SCREENSHOT_DIRECTORY) {
         await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${message}/${scene.name}.png` });
       }
+    }
+    if (scene.expectsPageErrors) {
+      expect(pageErrors.splice(0)).not.toEqual([]);
     }
   });
 });

@@ -12,7 +12,7 @@ const CONFIGURATIONS = [
 ] as const;
 
 for (const scene of listScenes()) {
-  test(`Yoga and CSS agree on ${scene.name}`, async ({ page, phone }) => {
+  test(`Yoga and CSS agree on ${scene.name}`, async ({ page, phone, pageErrors }) => {
     await phone.start(scene.setup);
     await scene.open({ page, phone, t: createTranslator('en') });
     const yoga = await loadYoga(page);
@@ -31,6 +31,9 @@ for (const scene of listScenes()) {
         phone.setAppSettings({ textScale }),
       ]);
       await expect.poll(listDifferences, `${viewport.width}x${viewport.height}`).toEqual([]);
+    }
+    if (scene.expectsPageErrors) {
+      expect(pageErrors.splice(0)).not.toEqual([]);
     }
   });
 }

@@ -16,6 +16,8 @@ export interface Scene {
   /** In kebab case. It is also the screenshot's file name. */
   name: string;
   setup?: PhoneSetup;
+  /** The scene is reached through an error, which React logs to the console. */
+  expectsPageErrors?: boolean;
   /** Reaches the state from the app's first screen, and resolves once it is shown. */
   open(context: SceneContext): Promise<void>;
 }
