@@ -14,7 +14,8 @@ const FRAME_HEIGHT = 2 * TARGET_SIZES.regular;
 
 export interface PagedListProps<Item> {
   items: readonly Item[];
-  getKey(item: Item, index: number): string;
+  /** Defaults to the index, so that new search results reuse the mounted rows. */
+  getKey?(item: Item, index: number): string;
   /** Memoise it, so that rows render only when their item changes. */
   renderItem(item: Item): ReactElement;
   /** The smallest height of a row, which sets how many rows the first render mounts. */
@@ -37,10 +38,14 @@ function ListRow<Item>({ item, renderItem }: ListRowProps<Item>) {
   );
 }
 
+function getIndexKey(_item: unknown, index: number): string {
+  return String(index);
+}
+
 /** A virtualised list with Up and Down buttons. */
 export function PagedList<Item>({
   items,
-  getKey,
+  getKey = getIndexKey,
   renderItem,
   minRowHeight,
   reservedHeight = 0,

@@ -20,7 +20,7 @@ const INDEXING_DELAY_MS = 300;
 interface SearchScreenProps<Item>
   extends
     Omit<ScreenControlProps, 'actions'>,
-    Pick<PagedListProps<Item>, 'items' | 'getKey' | 'renderItem' | 'minRowHeight'> {
+    Pick<PagedListProps<Item>, 'items' | 'renderItem' | 'minRowHeight'> {
   title: string;
   /** Must be a stable function. */
   getSearchText(item: Item): string;
@@ -33,7 +33,6 @@ export function SearchScreen<Item>({
   title,
   items,
   getSearchText,
-  getKey,
   renderItem,
   minRowHeight,
   emptyState,
@@ -79,7 +78,6 @@ export function SearchScreen<Item>({
       </PinnedArea>
       <PagedList
         items={matchingItems}
-        getKey={getKey}
         renderItem={renderItem}
         minRowHeight={minRowHeight}
         emptyState={items.length === 0 ? emptyState : noMatchState}

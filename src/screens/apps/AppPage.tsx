@@ -12,10 +12,6 @@ import { useSlotCells } from './useSlotCells';
 
 type AppPageProps = SlotActionProps & Pick<PagedListProps<SlotCell[]>, 'header' | 'emptyState'>;
 
-function getRowKey(_cells: SlotCell[], rowIndex: number): string {
-  return String(rowIndex);
-}
-
 /** The tiles of More Apps, in virtualised rows. */
 export function AppPage({ isEditing = false, onAppPress, ...listProps }: AppPageProps) {
   const styles = useStyles();
@@ -39,7 +35,6 @@ export function AppPage({ isEditing = false, onAppPress, ...listProps }: AppPage
     <PagedList
       {...listProps}
       items={rows}
-      getKey={getRowKey}
       renderItem={renderRow}
       minRowHeight={getPageTileHeight(theme)}
     />

@@ -7,12 +7,7 @@ import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDeviceStatus } from '../../hooks/useDeviceStatus';
 import { useCommit } from '../../hooks/useSave';
 import { useStoredData } from '../../hooks/useStoredData';
-import {
-  findDuplicateLabels,
-  findInstalledApp,
-  getAppKey,
-  sortByLabel,
-} from '../../services/apps/appList';
+import { findDuplicateLabels, findInstalledApp, sortByLabel } from '../../services/apps/appList';
 import { placeApp, type SlotPosition } from '../../services/apps/appSlots';
 import type { ScreenProps } from '../navigation/RouteDefinition';
 import { AppPickerRow, MIN_PICKER_ROW_HEIGHT } from './AppPickerRow';
@@ -65,7 +60,6 @@ export function AppPickerScreen({ route: { params: position } }: ScreenProps<Slo
     <SearchScreen
       title={t('apps.picker.title')}
       items={sortedApps}
-      getKey={getAppKey}
       getSearchText={getAppLabel}
       renderItem={renderRow}
       minRowHeight={MIN_PICKER_ROW_HEIGHT}

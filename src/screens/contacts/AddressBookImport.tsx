@@ -95,7 +95,6 @@ export function AddressBookImport({ onImport, onCancel }: AddressBookImportProps
     <SearchScreen
       title={t('contacts.import.title')}
       items={entries}
-      getKey={entry => entry.id}
       getSearchText={getEntrySearchText}
       renderItem={renderRow}
       minRowHeight={MIN_ROW_HEIGHT}

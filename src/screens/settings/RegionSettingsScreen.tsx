@@ -22,10 +22,6 @@ interface RegionChoice {
   detail?: string;
 }
 
-function getChoiceKey({ code }: RegionChoice): string {
-  return String(code);
-}
-
 function getSearchText({ code, title, detail }: RegionChoice): string {
   return code === null ? title : [title, detail, code, SEARCH_ALIASES[code]].join(' ');
 }
@@ -83,7 +79,6 @@ export function RegionSettingsScreen() {
     <SearchScreen
       title={t('settings.region.title')}
       items={choices}
-      getKey={getChoiceKey}
       getSearchText={getSearchText}
       renderItem={renderChoice}
       minRowHeight={TARGET_SIZES.regular}
