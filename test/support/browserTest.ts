@@ -49,6 +49,9 @@ function createBrowserPhone(page: Page): BrowserPhone {
     },
     async tap(target) {
       await callWindowPhone('advanceTime', PRESS_DEBOUNCE_MS);
+      await target.hover();
+      // Scrolling to `target` fires its event in the next frame, which would cancel a press.
+      await page.evaluate(() => new Promise(resolve => requestAnimationFrame(resolve)));
       await target.click();
     },
     async tapButtons(...names) {
