@@ -9,7 +9,7 @@ const UNREACHABLE_DISTANCE_DP = 100_000;
  * Reports the first finger down and the last finger up in `area` to the SOS service. A pan that
  * never activates survives any drift and further fingers, both of which cancel a long press.
  */
-export function useHoldGesture(area: TouchArea, isEnabled = true): PanGesture {
+export function useHoldGesture(area: TouchArea): PanGesture {
   const { sos, pressDebouncer } = useServices();
 
   // An unmounted view reports no release, and the hold must not complete without a finger.
@@ -19,7 +19,6 @@ export function useHoldGesture(area: TouchArea, isEnabled = true): PanGesture {
     () =>
       Gesture.Pan()
         .withTestId(`sos-${area}`)
-        .enabled(isEnabled)
         .minDistance(UNREACHABLE_DISTANCE_DP)
         .runOnJS(true)
         .onBegin(() => sos.handleTouchDown(area))
@@ -27,6 +26,6 @@ export function useHoldGesture(area: TouchArea, isEnabled = true): PanGesture {
           sos.handleTouchUp(area);
           pressDebouncer.recordRelease({ point: { x: absoluteX, y: absoluteY } });
         }),
-    [sos, pressDebouncer, area, isEnabled],
+    [sos, pressDebouncer, area],
   );
 }

@@ -83,6 +83,36 @@ for (const [location, offsetY] of [
   });
 }
 
+test('a hold survives a bounce off the button before its first frame', async ({ page, phone }) => {
+  await touchScreen.liftFinger();
+  await phone.advanceTime(1000);
+  await expect(page.getByRole('button', { name: 'Medical ID' })).toBeVisible();
+
+  const session = await page.context().newCDPSession(page);
+  const events = [
+    { type: 'touchStart', touchPoints: [buttonCenter] },
+    { type: 'touchEnd', touchPoints: [] },
+    { type: 'touchStart', touchPoints: [{ x: buttonCenter.x, y: buttonCenter.y - 80 }] },
+  ];
+  await Promise.all(events.map(event => session.send('Input.dispatchTouchEvent', event)));
+  await phone.advanceTime(3000);
+
+  expect(await phone.getTexts()).toHaveLength(3);
+});
+
+test('a palm that was down before the hold does not continue it', async ({ phone }) => {
+  await touchScreen.liftFinger();
+  await phone.advanceTime(1000);
+
+  await touchScreen.pressFinger({ x: 100, y: 30 }, 1);
+  await touchScreen.pressFinger(buttonCenter);
+  await phone.advanceTime(500);
+  await touchScreen.liftFinger();
+  await phone.advanceTime(5000);
+
+  expect(await phone.log()).toEqual([]);
+});
+
 test('a second finger can tap Cancel', async ({ page, phone }) => {
   await touchScreen.pressFinger(await getCenter(page.getByRole('button', { name: 'Cancel' })), 1);
   await touchScreen.liftFinger(1);

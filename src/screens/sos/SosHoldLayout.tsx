@@ -25,7 +25,8 @@ export function SosHoldLayout({ children, sideButton, sideHeader }: SosHoldLayou
   const { sos, pressDebouncer } = useServices();
   const hold = useStore(sos, state => state.hold);
   const isTouchHold = hold?.kind === 'touch';
-  const screenGesture = useHoldGesture('screen', isTouchHold);
+  // Always enabled, because a finger can bounce off the button before the hold has rendered.
+  const screenGesture = useHoldGesture('screen');
   const awaitsReleaseRef = useRef(false);
 
   useEffect(() => {
@@ -56,7 +57,7 @@ export function SosHoldLayout({ children, sideButton, sideHeader }: SosHoldLayou
     </>
   );
   return (
-    <GestureDetector gesture={screenGesture}>
+    <GestureDetector gesture={screenGesture} touchAction={isTouchHold ? 'none' : 'auto'}>
       <View collapsable={false} style={styles.fill} onTouchEnd={recordHoldRelease}>
         <ScreenLayout controls={controls} isFullWidth>
           <View style={hold === null ? styles.fill : styles.hidden}>{children}</View>
