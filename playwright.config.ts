@@ -7,6 +7,7 @@ const baseURL = `http://127.0.0.1:${port}`;
 export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: process.env.CI !== undefined,
   // A test that passes on its retry is still reported, as flaky.
   retries: process.env.CI === undefined ? 0 : 1,
