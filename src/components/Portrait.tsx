@@ -7,6 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useLayoutFlag } from '../hooks/useLayoutFlag';
 import { useServices } from '../hooks/useServices';
 import { createStyleHook } from '../hooks/useTheme';
 import { Icon } from './Icon';
@@ -34,7 +35,7 @@ export const Portrait = memo(function PortraitView({
   const styles = useStyles();
   const { photos } = useServices().device;
   const [failedPhotoUri, setFailedPhotoUri] = useState<string | null>(null);
-  const [isWide, setIsWide] = useState(false);
+  const [isWide, setIsWide] = useLayoutFlag();
   const hasPhoto = photoUri !== null && photoUri !== failedPhotoUri;
   const source = hasPhoto ? { uri: photos.getUri(photoUri) } : null;
 

@@ -1,5 +1,6 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useLayoutFlag } from './useLayoutFlag';
 import { useTheme } from './useTheme';
 
 /** A page overlaps the previous one, so that the reader keeps their position. */
@@ -15,9 +16,9 @@ export function useScrollPager(scrollToOffset: (offset: number, isAnimated: bool
   const { isReduceMotionEnabled } = useTheme();
   // `areaHeight` includes the buttons, so that showing them cannot itself cause an overflow.
   const metricsRef = useRef({ areaHeight: 0, viewportHeight: 0, contentHeight: 0, offset: 0 });
-  const [isScrollable, setIsScrollable] = useState(false);
-  const [canScrollUp, setCanScrollUp] = useState(false);
-  const [canScrollDown, setCanScrollDown] = useState(false);
+  const [isScrollable, setIsScrollable] = useLayoutFlag();
+  const [canScrollUp, setCanScrollUp] = useLayoutFlag();
+  const [canScrollDown, setCanScrollDown] = useLayoutFlag();
 
   function updateMetrics(changes: Partial<typeof metricsRef.current>): void {
     metricsRef.current = { ...metricsRef.current, ...changes };
